@@ -26,7 +26,7 @@ module.exports = defineConfig(
     ),
   },
   {
-    files: ['**/*.{ts,tsx,mts}'],
+    files: ['**/*.{ts,tsx}'],
     rules: {
       ...Object.assign({}, ...typescript.configs.recommended.map((config) => config.rules)),
       '@typescript-eslint/array-type': 'off',

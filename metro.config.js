@@ -1,4 +1,12 @@
 const path = require('node:path');
+
+// Tree shaking is set here so that every route to a release gets it, Gradle's included. The simulator does without,
+// since it makes each rebuild slow.
+if (!process.env.SIMULATED_PHONE) {
+  process.env.EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH ??= '1';
+  process.env.EXPO_UNSTABLE_TREE_SHAKING ??= '1';
+}
+
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);

@@ -1,0 +1,20 @@
+import { globSync } from 'node:fs';
+import { script, type Check } from './task';
+
+/** What `npm test` runs. Checks start in this order as cores come free, so the slow ones lead. */
+export const CHECKS: Record<string, Check> = {
+  'build-site': { run: script('scripts/web/cli.ts', 'build', 'site') },
+  'build-simulator': { run: script('scripts/web/cli.ts', 'build', 'simulated'), after: ['build-site'] },
+  browser: {
+    run: ['playwright', 'test'],
+    needs: ['chromium'],
+    after: ['build-site', 'build-simulator'],
+    cores: 2,
+  },
+  unit: { run: ['vitest', 'run'] },
+  scenarios: { run: script('tests/scenarios/cli.ts', ...globSync('tests/scenarios/**/*.yaml').sort()) },
+  lint: { run: ['eslint', '--max-warnings=0', '.'] },
+  types: { run: ['tsc', '--noEmit'] },
+  cycles: { run: script('scripts/lint/cycles.ts') },
+  format: { run: ['prettier', '--check', '--log-level=warn', '.'] },
+};

@@ -1,0 +1,18 @@
+import { script, type Task } from './task';
+
+export interface Command extends Task {
+  /** Its arguments are files, named from the folder where the user typed the command. */
+  takesFiles?: boolean;
+}
+
+/** The npm scripts other than `test`. Each has the line `node scripts/run.mjs NAME` in package.json. */
+export const COMMANDS: Record<string, Command> = {
+  start: { run: script('scripts/web/cli.ts', 'serve', 'site') },
+  simulate: { run: script('scripts/web/cli.ts', 'serve', 'simulated') },
+  'build:web': { run: script('scripts/web/cli.ts', 'build', 'site', 'dist') },
+  browser: { run: script('scripts/web/test.ts'), needs: ['chromium'] },
+  scenario: { run: script('tests/scenarios/cli.ts'), takesFiles: true },
+  format: { run: ['prettier', '--write', '--log-level=warn', '.'] },
+  tones: { run: script('scripts/tones/cli.ts') },
+  icons: { run: script('scripts/icons/cli.ts'), needs: ['chromium'] },
+};
