@@ -16,5 +16,5 @@ const keepWorkers = ({ template }) => ({
 
 module.exports = (api) => {
   api.cache(true);
-  return { presets: ['babel-preset-expo'], plugins: [keepWorkers] };
+  return { presets: ['babel-preset-expo'], plugins: [keepWorkers, './scripts/inline-icons.cjs'] };
 };

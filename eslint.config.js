@@ -37,7 +37,7 @@ module.exports = defineConfig(
         { fixStyle: 'inline-type-imports', disallowTypeAnnotations: false },
       ],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
-      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(wav|png)$'] }],
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(wav|png|ttf|woff2)$'] }],
     },
   },
   {
@@ -46,7 +46,7 @@ module.exports = defineConfig(
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
   {
-    files: ['*.js', 'scripts/**/*.{js,mjs}', 'modules/**/*.js'],
+    files: ['*.js', 'scripts/**/*.{js,cjs,mjs}', 'modules/**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {

@@ -13,9 +13,19 @@
     <meta name="color-scheme" content="light dark" />
     <!-- The browser itself refuses any request to another origin. -->
     <meta http-equiv="Content-Security-Policy" content="default-src 'self' blob: data: 'unsafe-inline' 'unsafe-eval'" />
+    <meta name="theme-color" content="#ECEBE6" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#141518" media="(prefers-color-scheme: dark)" />
     <link rel="icon" href="./icon.svg" type="image/svg+xml" />
     <title>NFC Alarm Clock</title>
     <style>
+      html {
+        background: #ecebe6;
+      }
+      @media (prefers-color-scheme: dark) {
+        html {
+          background: #141518;
+        }
+      }
       html,
       body,
       #root {

@@ -59,7 +59,6 @@ exports.bans = [
             allowTypeImports: true,
             message: `Use ${ours} from @/ui.`,
           })),
-          patterns: [{ group: ['react-native-paper'], message: 'Use the controls in @/ui.' }],
         },
       ],
     },

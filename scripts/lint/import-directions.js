@@ -7,7 +7,7 @@ const CORE = ['src/engine', 'src/store'];
 const MAY_IMPORT = {
   'src/engine': [],
   'src/store': ['src/engine'],
-  'src/ui': [],
+  'src/ui': ['assets'],
   'src/features/*': [...CORE, 'src/ui'],
   'src/platform/android': [...CORE, 'src/platform/sqlite', 'modules'],
   'src/platform/browser': [...CORE, 'src/platform/sqlite', 'src/platform/host', 'assets'],

@@ -12,7 +12,7 @@ test.each([
   ['src/engine/a.ts', "export * from '../store/ports';", 'no other folder'],
   ['src/engine/a.ts', 'export const a = Date.now();', 'from the host'],
   ['src/engine/a.ts', 'export const a = Math.random();', 'from the host'],
-  ['src/ui/a.ts', "export * from '@/store';", 'no other folder'],
+  ['src/ui/a.ts', "export * from '@/store';", 'but not src/store'],
   ['src/features/alarms/a.ts', "export * from '../tags/b';", 'but not src/features/tags/b'],
   ['src/features/alarms/a.ts', "export { Text } from 'react-native';", 'from @/ui'],
   ['src/store/a.ts', "export * from 'expo-sqlite';", 'belong in src/platform'],

@@ -1,4 +1,4 @@
-/* global BUILD, caches */
+/* global BUILD */
 // The build puts BUILD, its version and its files, in front of this script.
 // Caches belong to the whole origin, so the scope keeps copies in other subfolders apart.
 const PREFIX = `${self.registration.scope} `;
