@@ -1,0 +1,96 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { onKeys } from './keys';
+import { Text } from './Text';
+import { useTheme } from './ThemeProvider';
+import { opacity, radius, size, space } from './tokens';
+import { useSliderGesture } from './useSliderGesture';
+
+interface Props {
+  label: string;
+  value: number;
+  /** Called once, when the finger lifts. */
+  onChange: (value: number) => void;
+  max?: number;
+  dimmed?: boolean;
+  disabled?: boolean;
+}
+
+const INSET = space.sm;
+const KEY_STEP = 5;
+const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/** A whole number from 0 to `max`, shown at its end. It fills the width of a row. */
+export function Slider({ label, value, onChange, max = 100, dimmed, disabled = false }: Props): ReactNode {
+  const { colors } = useTheme();
+  const [width, setWidth] = useState(0);
+  const clamp = (next: number): number => Math.min(max, Math.max(0, Math.round(next)));
+  const valueAt = (x: number): number => clamp(((x - INSET) / Math.max(1, width - 2 * INSET)) * max);
+  const set = (next: number): void => {
+    if (!disabled && clamp(next) !== value) onChange(clamp(next));
+  };
+  const { gesture, dragX } = useSliderGesture(!disabled, (x) => set(valueAt(x)));
+  const shown = dragX === null ? value : valueAt(dragX);
+  const resting = dimmed ? colors.outline : colors.muted;
+  const fill = { backgroundColor: dragX === null ? resting : colors.accent };
+  const up = (): void => set(value + KEY_STEP);
+  const down = (): void => set(value - KEY_STEP);
+
+  return (
+    <View style={[styles.slider, disabled && styles.disabled]} aria-disabled={disabled}>
+      <View style={styles.reach}>
+        <GestureDetector gesture={gesture} touchAction="pan-y">
+          <View
+            accessible
+            role="slider"
+            aria-label={label}
+            aria-valuemin={0}
+            aria-valuemax={max}
+            aria-valuenow={shown}
+            aria-disabled={disabled}
+            tabIndex={disabled ? -1 : 0}
+            accessibilityActions={ACTIONS}
+            onAccessibilityAction={({ nativeEvent }) => (nativeEvent.actionName === 'increment' ? up() : down())}
+            {...onKeys({
+              ArrowRight: up,
+              ArrowUp: up,
+              ArrowLeft: down,
+              ArrowDown: down,
+              Home: () => set(0),
+              End: () => set(max),
+            })}
+            onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+            style={[styles.target, { outlineColor: colors.text }]}
+          >
+            <View style={[styles.track, fill, { flex: shown }]} />
+            <View style={[styles.thumb, fill, dragX !== null && styles.held]} />
+            <View style={[styles.track, { flex: max - shown, backgroundColor: colors.line }]} />
+          </View>
+        </GestureDetector>
+      </View>
+      <Text aria-hidden variant="overline" maxScale={1.4} color="muted" style={styles.value}>
+        {shown}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  slider: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
+  disabled: { opacity: opacity.disabled },
+  reach: { flex: 1 },
+  target: {
+    height: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 3,
+    paddingHorizontal: INSET - 5,
+    borderRadius: radius.control,
+    cursor: 'pointer',
+  },
+  track: { height: 3, borderRadius: 1 },
+  thumb: { width: 4, height: 18, borderRadius: 1 },
+  held: { height: 32 },
+  value: { width: 34, letterSpacing: 0, textAlign: 'right' },
+});

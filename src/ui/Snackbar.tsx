@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { Animated, StyleSheet } from 'react-native';
+import { Button } from './Button';
+import { Text } from './Text';
+import { useTheme } from './ThemeProvider';
+import { duration, radius, size, space } from './tokens';
+import type { Action } from './tones';
+import { useGlide } from './useGlide';
+
+interface Props {
+  message: string;
+  /** Without one it is a toast, and taps pass through it. */
+  action?: Action;
+}
+
+/** Its owner places it and decides how long it stays. */
+export function Snackbar({ message, action }: Props): ReactNode {
+  const { colors } = useTheme();
+  const translateY = useGlide(0, duration.enter, space.md);
+  return (
+    <Animated.View
+      role="status"
+      aria-live="polite"
+      style={[styles.bar, !action && styles.toast, { backgroundColor: colors.inverse, transform: [{ translateY }] }]}
+    >
+      <Text variant="label" color="onInverse" style={styles.message}>
+        {message}
+      </Text>
+      {action && <Button variant="text" ink="accentOnInverse" {...action} />}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: size.target,
+    borderRadius: radius.card,
+    boxShadow: '0 4px 12px rgba(0, 0, 0, 0.25)',
+  },
+  toast: { pointerEvents: 'none' },
+  message: { flex: 1, paddingHorizontal: space.lg, paddingVertical: space.md },
+});
