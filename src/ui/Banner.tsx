@@ -2,6 +2,7 @@ import { mdiAlertOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from './Button';
+import { textWidth } from './fonts';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useTheme } from './ThemeProvider';
@@ -48,7 +49,7 @@ const styles = StyleSheet.create({
   message: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 220,
+    flexBasis: textWidth(210),
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,

@@ -23,7 +23,7 @@ export function DatePicker({ label, value, min, max = '9999-12-31', firstDay, on
   return (
     <View>
       <View style={styles.header}>
-        <Text variant="title" aria-live="polite" style={styles.title}>
+        <Text variant="title" maxScale={1.25} aria-live="polite" style={styles.title}>
           {monthTitle(month)}
         </Text>
         <IconButton

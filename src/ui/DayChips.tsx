@@ -22,15 +22,11 @@ export function DayChips({ label, days, firstDay, onChange, dimmed }: Props): Re
   const face = (day: number): ReactNode => {
     const on = days.includes(day);
     return (
-      <View
-        style={[
-          styles.face,
-          on && { backgroundColor: colors.well, borderColor: dimmed ? colors.outline : colors.days },
-        ]}
-      >
+      <View style={[styles.face, on && { backgroundColor: colors.well }]}>
         <Text variant={on ? 'label' : 'caption'} maxScale={1.5} color={on && !dimmed ? 'days' : 'muted'}>
           {dayName(day).charAt(0)}
         </Text>
+        {on && <View style={[styles.mark, { backgroundColor: dimmed ? colors.outline : colors.days }]} />}
       </View>
     );
   };
@@ -74,9 +70,7 @@ const styles = StyleSheet.create({
     minHeight: 32,
     alignItems: 'center',
     justifyContent: 'center',
-    borderTopLeftRadius: radius.control,
-    borderTopRightRadius: radius.control,
-    borderBottomWidth: 2,
-    borderColor: 'transparent',
+    borderRadius: radius.control,
   },
+  mark: { position: 'absolute', bottom: 0, width: 12, height: 2 },
 });

@@ -4,6 +4,7 @@ import { clockFace, type ClockTime } from './clockFace';
 import { Flap } from './Flap';
 import { Text } from './Text';
 import { useTheme } from './ThemeProvider';
+import { space } from './tokens';
 
 interface Props extends ClockTime {
   hour24: boolean;
@@ -17,12 +18,13 @@ interface Props extends ClockTime {
 export function FlapClock({ hour, minute, hour24, size, stacked }: Props): ReactNode {
   const { colors } = useTheme();
   const face = clockFace({ hour, minute }, hour24);
+  const small = size < 64;
   const gap = Math.round(size / 24);
   const height = Math.round(size * 1.14);
   const dot = { width: size / 11, height: size / 11, backgroundColor: colors.accent };
   const pair = (digits: string): ReactNode => (
     <View style={[styles.row, { gap }]}>
-      {[...digits.padStart(2, ' ')].map((digit, place) => (
+      {[...digits.padStart(stacked ? 2 : 1, ' ')].map((digit, place) => (
         <Flap key={place} width={Math.round(size * 0.65)} height={height}>
           {/* Barlow's digits sit 0.05 em below the middle of their line. */}
           <Text
@@ -38,7 +40,7 @@ export function FlapClock({ hour, minute, hour24, size, stacked }: Props): React
     </View>
   );
   return (
-    <View accessible role="img" aria-label={face.text} style={[styles.clock, { gap }]}>
+    <View accessible role="img" aria-label={face.text} style={small ? styles.small : styles.large}>
       <View style={[!stacked && styles.row, { gap }]}>
         {pair(face.hours)}
         {!stacked && (
@@ -50,7 +52,7 @@ export function FlapClock({ hour, minute, hour24, size, stacked }: Props): React
         {pair(face.minutes)}
       </View>
       {!!face.period && (
-        <Text variant={size < 64 ? 'overline' : 'headline'} color="ampm">
+        <Text variant={small ? 'overline' : 'headline'} maxScale={1.5} color="ampm">
           {face.period}
         </Text>
       )}
@@ -59,6 +61,7 @@ export function FlapClock({ hour, minute, hour24, size, stacked }: Props): React
 }
 
 const styles = StyleSheet.create({
-  clock: { alignItems: 'flex-end' },
+  small: { flexDirection: 'row', alignItems: 'flex-end', gap: space.xs },
+  large: { alignItems: 'center', gap: space.sm },
   row: { flexDirection: 'row', alignItems: 'center' },
 });

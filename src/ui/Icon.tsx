@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Glyph } from './Glyph';
 import type { ColorName } from './theme';
 import { useTheme } from './ThemeProvider';
 import { size as sizes } from './tokens';
@@ -17,9 +17,7 @@ export function Icon({ path, color = 'muted', size = sizes.icon }: Props): React
   const { colors } = useTheme();
   return (
     <View aria-hidden style={{ pointerEvents: 'none' }}>
-      <Svg width={size} height={size} viewBox="0 0 24 24">
-        <Path d={path} fill={colors[color]} />
-      </Svg>
+      <Glyph path={path} fill={colors[color]} size={size} />
     </View>
   );
 }

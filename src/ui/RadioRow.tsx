@@ -1,6 +1,6 @@
 import { mdiRadioboxBlank, mdiRadioboxMarked } from '@mdi/js';
 import type { ReactNode } from 'react';
-import { RowContent, rowStyle, type RowContentProps } from './RowContent';
+import { RowContent, rowLabel, rowStyle, type RowContentProps } from './RowContent';
 import { Touchable } from './Touchable';
 
 interface Props extends Pick<RowContentProps, 'label' | 'hint' | 'value'> {
@@ -14,8 +14,7 @@ export function RadioRow({ selected, onPress, disabled, ...content }: Props): Re
   return (
     <Touchable
       role="radio"
-      label={content.label}
-      accessibilityHint={content.hint}
+      label={rowLabel(content)}
       aria-checked={selected}
       disabled={disabled}
       onPress={onPress}

@@ -1,8 +1,9 @@
 import { mdiChevronRight } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { textWidth } from './fonts';
 import { Icon } from './Icon';
-import { RowContent, rowStyle, type RowContentProps } from './RowContent';
+import { RowContent, rowLabel, rowStyle, type RowContentProps } from './RowContent';
 import { space } from './tokens';
 import { Touchable } from './Touchable';
 
@@ -18,13 +19,7 @@ export function Row({ onPress, disabled, trailing, ...content }: Props): ReactNo
   return (
     <View style={styles.line}>
       {onPress ? (
-        <Touchable
-          label={[content.label, content.value].filter(Boolean).join(', ')}
-          accessibilityHint={content.hint}
-          onPress={onPress}
-          disabled={disabled}
-          style={style}
-        >
+        <Touchable label={rowLabel(content)} onPress={onPress} disabled={disabled} style={style}>
           <RowContent {...content} />
           {!trailing && <Icon path={mdiChevronRight} size={20} />}
         </Touchable>
@@ -40,7 +35,8 @@ export function Row({ onPress, disabled, trailing, ...content }: Props): ReactNo
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
-  main: { flexGrow: 1, flexShrink: 1, flexBasis: 'auto', maxWidth: '100%' },
+  // The control drops to a line of its own when less than this is left for the words.
+  main: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(112), maxWidth: '100%' },
   beforeControl: { paddingEnd: space.xs },
   trailing: { flexDirection: 'row', alignItems: 'center', paddingEnd: space.sm, maxWidth: '100%' },
 });

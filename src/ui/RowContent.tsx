@@ -61,3 +61,7 @@ export const rowStyle = StyleSheet.create({
     borderRadius: 0,
   },
 }).row;
+
+/** A row's accessible name: all of its words, in the order shown. */
+export const rowLabel = ({ label, value, hint }: RowContentProps): string =>
+  [label, value, hint].filter(Boolean).join(', ');

@@ -30,7 +30,10 @@ export function Slider({ label, value, onChange, max = 100, dimmed, disabled = f
   const set = (next: number): void => {
     if (!disabled && clamp(next) !== value) onChange(clamp(next));
   };
-  const { gesture, dragX } = useSliderGesture(!disabled, (x) => set(valueAt(x)));
+  const { gesture, dragX } = useSliderGesture(!disabled, (x, slid) => {
+    // A tap on the number is more likely a miss of the button beside it than a wish for the maximum.
+    if (slid || x <= width) set(valueAt(x));
+  });
   const shown = dragX === null ? value : valueAt(dragX);
   const resting = dimmed ? colors.outline : colors.muted;
   const fill = { backgroundColor: dragX === null ? resting : colors.accent };
@@ -38,57 +41,54 @@ export function Slider({ label, value, onChange, max = 100, dimmed, disabled = f
   const down = (): void => set(value - KEY_STEP);
 
   return (
-    <View style={[styles.slider, disabled && styles.disabled]} aria-disabled={disabled}>
-      <View style={styles.reach}>
-        <GestureDetector gesture={gesture} touchAction="pan-y">
-          <View
-            accessible
-            role="slider"
-            aria-label={label}
-            aria-valuemin={0}
-            aria-valuemax={max}
-            aria-valuenow={shown}
-            aria-disabled={disabled}
-            tabIndex={disabled ? -1 : 0}
-            accessibilityActions={ACTIONS}
-            onAccessibilityAction={({ nativeEvent }) => (nativeEvent.actionName === 'increment' ? up() : down())}
-            {...onKeys({
-              ArrowRight: up,
-              ArrowUp: up,
-              ArrowLeft: down,
-              ArrowDown: down,
-              Home: () => set(0),
-              End: () => set(max),
-            })}
-            onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-            style={[styles.target, { outlineColor: colors.text }]}
-          >
-            <View style={[styles.track, fill, { flex: shown }]} />
-            <View style={[styles.thumb, fill, dragX !== null && styles.held]} />
-            <View style={[styles.track, { flex: max - shown, backgroundColor: colors.line }]} />
-          </View>
-        </GestureDetector>
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        accessible
+        role="slider"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={max}
+        aria-valuenow={shown}
+        aria-disabled={disabled}
+        tabIndex={disabled ? -1 : 0}
+        accessibilityActions={ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) => (nativeEvent.actionName === 'increment' ? up() : down())}
+        {...onKeys({
+          ArrowRight: up,
+          ArrowUp: up,
+          ArrowLeft: down,
+          ArrowDown: down,
+          Home: () => set(0),
+          End: () => set(max),
+        })}
+        style={[styles.slider, { outlineColor: colors.text }, disabled && styles.disabled]}
+      >
+        <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={styles.rail}>
+          <View style={[styles.track, fill, { flex: shown }]} />
+          <View style={[styles.thumb, fill, dragX !== null && styles.held]} />
+          <View style={[styles.track, { flex: max - shown, backgroundColor: colors.line }]} />
+        </View>
+        <Text variant="overline" maxScale={1.4} color="muted" style={styles.value}>
+          {shown}
+        </Text>
       </View>
-      <Text aria-hidden variant="overline" maxScale={1.4} color="muted" style={styles.value}>
-        {shown}
-      </Text>
-    </View>
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  slider: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
-  disabled: { opacity: opacity.disabled },
-  reach: { flex: 1 },
-  target: {
+  slider: {
+    flexGrow: 1,
+    flexShrink: 1,
     height: size.target,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 3,
-    paddingHorizontal: INSET - 5,
     borderRadius: radius.control,
     cursor: 'pointer',
   },
+  disabled: { opacity: opacity.disabled },
+  // Half the thumb and one gap are 5, which puts the thumb's middle INSET from each end.
+  rail: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 3, paddingHorizontal: INSET - 5 },
   track: { height: 3, borderRadius: 1 },
   thumb: { width: 4, height: 18, borderRadius: 1 },
   held: { height: 32 },

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Animated, StyleSheet } from 'react-native';
 import { Button } from './Button';
+import { textWidth } from './fonts';
 import { Text } from './Text';
 import { useTheme } from './ThemeProvider';
 import { duration, radius, size, space } from './tokens';
@@ -34,11 +35,20 @@ export function Snackbar({ message, action }: Props): ReactNode {
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
+    alignContent: 'center',
     minHeight: size.target,
     borderRadius: radius.card,
     boxShadow: '0 4px 12px rgba(0, 0, 0, 0.25)',
   },
   toast: { pointerEvents: 'none' },
-  message: { flex: 1, paddingHorizontal: space.lg, paddingVertical: space.md },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: textWidth(112),
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
 });

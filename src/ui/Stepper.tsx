@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useTheme } from './ThemeProvider';
-import { radius } from './tokens';
+import { radius, space } from './tokens';
 
 interface Props {
   label: string;
@@ -48,7 +48,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     flexShrink: 1,
-    marginVertical: 4,
+    marginVertical: space.xs,
+    marginEnd: space.sm,
     borderRadius: radius.control,
   },
   value: { minWidth: 56, flexShrink: 1 },

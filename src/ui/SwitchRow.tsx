@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { RowContent, rowStyle, type RowContentProps } from './RowContent';
+import { RowContent, rowLabel, rowStyle, type RowContentProps } from './RowContent';
 import type { SwitchProps } from './Switch';
 import { SwitchTrack } from './SwitchTrack';
 import { Touchable } from './Touchable';
@@ -10,8 +10,7 @@ export function SwitchRow({ value, onChange, disabled, ...content }: Props): Rea
   return (
     <Touchable
       role="switch"
-      label={content.label}
-      accessibilityHint={content.hint}
+      label={rowLabel(content)}
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}

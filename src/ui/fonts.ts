@@ -1,3 +1,5 @@
+import { PixelRatio } from 'react-native';
+
 /** Android names a font that the expo-font plugin embeds after its file. */
 export const fonts = {
   regular: 'Barlow-Regular',
@@ -9,3 +11,6 @@ export const fonts = {
 export function scalable(points: number, _maxScale: number): number {
   return points;
 }
+
+/** A width that grows with the user's text size. */
+export const textWidth = (points: number): number => points * PixelRatio.getFontScale();

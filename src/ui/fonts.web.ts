@@ -18,3 +18,5 @@ export const fonts = {
 export function scalable(points: number, maxScale: number): number {
   return `min(${points / 16}rem, ${points * maxScale}px)` as unknown as number;
 }
+
+export const textWidth = (points: number): number => scalable(points, 2);

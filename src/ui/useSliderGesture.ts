@@ -12,7 +12,7 @@ interface SliderGesture {
   dragX: number | null;
 }
 
-export function useSliderGesture(enabled: boolean, onRelease: (x: number) => void): SliderGesture {
+export function useSliderGesture(enabled: boolean, onRelease: (x: number, slid: boolean) => void): SliderGesture {
   const [dragX, setDragX] = useState<number | null>(null);
   const touch = useRef({ x: 0, y: 0, kind: 'tap' });
 
@@ -34,10 +34,15 @@ export function useSliderGesture(enabled: boolean, onRelease: (x: number) => voi
     onActivate: follow,
     onUpdate: follow,
     onDeactivate: ({ x, canceled }) => {
-      if (!canceled && touch.current.kind !== 'scroll') onRelease(x);
+      if (!canceled && touch.current.kind !== 'scroll') onRelease(x, touch.current.kind === 'slide');
       setDragX(null);
     },
   });
-  const tap = useTapGesture({ enabled, runOnJS: true, maxDistance: DECIDE, onActivate: ({ x }) => onRelease(x) });
+  const tap = useTapGesture({
+    enabled,
+    runOnJS: true,
+    maxDistance: DECIDE,
+    onActivate: ({ x }) => onRelease(x, false),
+  });
   return { gesture: useCompetingGestures(pan, tap), dragX };
 }
