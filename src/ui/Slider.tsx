@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { KeepScrolling } from './KeepScrolling';
 import { onKeys } from './keys';
 import { Text } from './Text';
 import { useTheme } from './ThemeProvider';
@@ -41,38 +42,40 @@ export function Slider({ label, value, onChange, max = 100, dimmed, disabled = f
   const down = (): void => set(value - KEY_STEP);
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View
-        accessible
-        role="slider"
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={max}
-        aria-valuenow={shown}
-        aria-disabled={disabled}
-        tabIndex={disabled ? -1 : 0}
-        accessibilityActions={ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) => (nativeEvent.actionName === 'increment' ? up() : down())}
-        {...onKeys({
-          ArrowRight: up,
-          ArrowUp: up,
-          ArrowLeft: down,
-          ArrowDown: down,
-          Home: () => set(0),
-          End: () => set(max),
-        })}
-        style={[styles.slider, { outlineColor: colors.text }, disabled && styles.disabled]}
-      >
-        <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={styles.rail}>
-          <View style={[styles.track, fill, { flex: shown }]} />
-          <View style={[styles.thumb, fill, dragX !== null && styles.held]} />
-          <View style={[styles.track, { flex: max - shown, backgroundColor: colors.line }]} />
+    <KeepScrolling>
+      <GestureDetector gesture={gesture}>
+        <View
+          accessible
+          role="slider"
+          aria-label={label}
+          aria-valuemin={0}
+          aria-valuemax={max}
+          aria-valuenow={shown}
+          aria-disabled={disabled}
+          tabIndex={disabled ? -1 : 0}
+          accessibilityActions={ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) => (nativeEvent.actionName === 'increment' ? up() : down())}
+          {...onKeys({
+            ArrowRight: up,
+            ArrowUp: up,
+            ArrowLeft: down,
+            ArrowDown: down,
+            Home: () => set(0),
+            End: () => set(max),
+          })}
+          style={[styles.slider, { outlineColor: colors.text }, disabled && styles.disabled]}
+        >
+          <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={styles.rail}>
+            <View style={[styles.track, fill, { flex: shown }]} />
+            <View style={[styles.thumb, fill, dragX !== null && styles.held]} />
+            <View style={[styles.track, { flex: max - shown, backgroundColor: colors.line }]} />
+          </View>
+          <Text variant="overline" maxScale={1.4} color="muted" style={styles.value}>
+            {shown}
+          </Text>
         </View>
-        <Text variant="overline" maxScale={1.4} color="muted" style={styles.value}>
-          {shown}
-        </Text>
-      </View>
-    </GestureDetector>
+      </GestureDetector>
+    </KeepScrolling>
   );
 }
 
