@@ -1,0 +1,5 @@
+import { Screen } from '@/ui/Screen';
+
+export function RingingScreen() {
+  return <Screen title="Alarm">{null}</Screen>;
+}

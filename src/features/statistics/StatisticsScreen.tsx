@@ -1,0 +1,9 @@
+import { Screen } from '@/ui/Screen';
+
+export function StatisticsScreen() {
+  return (
+    <Screen title="Statistics" inTabs>
+      {null}
+    </Screen>
+  );
+}
