@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOverlay } from './OverlayProvider';
 import { useTheme } from './ThemeProvider';
 import { duration, radius, space } from './tokens';
 import { useGlide } from './useGlide';
@@ -21,9 +22,11 @@ interface Props {
 /** What Dialog and Sheet share: a panel over a scrim, whose middle scrolls. */
 export function Overlay({ label, onClose, docked, maxWidth, header, footer, children }: Props): ReactNode {
   const { colors } = useTheme();
+  const { hidden, floating } = useOverlay();
   const insets = useSafeAreaInsets();
   const translateY = useGlide(0, duration.enter, docked ? 96 : space.lg);
   const shape = docked ? [styles.docked, { paddingBottom: insets.bottom }] : { marginBottom: insets.bottom + space.lg };
+  if (hidden) return null;
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
       {/* On Android a modal is a window of its own, which needs its own root for gestures. */}
@@ -43,6 +46,7 @@ export function Overlay({ label, onClose, docked, maxWidth, header, footer, chil
             <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
           </View>
         </KeyboardAvoidingView>
+        {floating}
       </GestureHandlerRootView>
     </Modal>
   );

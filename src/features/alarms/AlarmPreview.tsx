@@ -1,0 +1,3 @@
+export function AlarmPreview(): null {
+  return null;
+}

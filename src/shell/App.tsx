@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StatusBar, StyleSheet, View } from 'react-native';
+
+import type { AppStore } from '@/store/createStore';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { load } from '@/store/start';
+import { OverlayProvider } from '@/ui/OverlayProvider';
+import { useTheme } from '@/ui/ThemeProvider';
+
+import { Concealed } from './Concealed';
+import { CrashGuard } from './CrashGuard';
+import { Messages } from './Messages';
+import { Navigation } from './Navigation';
+import { Providers } from './Providers';
+import { RingingLayer, useIsRinging } from './RingingLayer';
+import { Failed, Loading } from './waiting';
+
+export function App({ store }: { store: AppStore }): ReactNode {
+  return (
+    <Providers store={store}>
+      <Layers />
+    </Providers>
+  );
+}
+
+/** The screens stay mounted during a ring, so that a draft outlives it, but no finger, key or screen reader reaches them. */
+function Layers(): ReactNode {
+  const { colors, dark } = useTheme();
+  const ringing = useIsRinging();
+  return (
+    <View style={[styles.fill, { backgroundColor: colors.ground }]}>
+      <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
+      <OverlayProvider hidden={ringing} floating={<Messages place="top" />}>
+        <Concealed hidden={ringing}>
+          <CrashGuard>
+            <Screens />
+          </CrashGuard>
+        </Concealed>
+      </OverlayProvider>
+      {ringing && <RingingLayer />}
+    </View>
+  );
+}
+
+function Screens(): ReactNode {
+  const dispatch = useAppDispatch();
+  const stage = useAppSelector((state) => state.session.stage);
+  const cause = useAppSelector(({ session }) => (session.stage === 'failed' ? session.fault : null));
+  if (stage === 'loading') return <Loading />;
+  if (stage === 'ready') return <Navigation />;
+  return <Failed message="Your alarms could not be loaded" cause={cause} onRetry={() => void dispatch(load())} />;
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppSelector } from '@/store/hooks';
+import { Banner } from '@/ui/Banner';
+import { size, space } from '@/ui/tokens';
+
+/** Stands for as long as the screens show something that the phone would not act on. */
+export function FaultBanner(): ReactNode {
+  const fault = useAppSelector((state) => state.session.fault);
+  if (fault === null) return null;
+  return (
+    <View style={styles.column}>
+      <Banner
+        tone="danger"
+        message="Your last change is not saved or armed yet"
+        detail={`Keep the app open while it tries again. The cause: ${fault}`}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { width: '100%', maxWidth: size.content, alignSelf: 'center', padding: space.sm },
+});

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+
+import type { AppStore } from '@/store/createStore';
+
+import { Providers } from './Providers';
+import { RingingLayer } from './RingingLayer';
+
+/** All of the app that may show over the lock screen. */
+export function LockScreenApp({ store }: { store: AppStore }): ReactNode {
+  return (
+    <Providers store={store}>
+      <RingingLayer />
+    </Providers>
+  );
+}

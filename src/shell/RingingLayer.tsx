@@ -1,0 +1,35 @@
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, StatusBar, StyleSheet, View } from 'react-native';
+
+import { RingingScreen } from '@/features/ringing/RingingScreen';
+import { useAppSelector } from '@/store/hooks';
+import { selectOnScreen } from '@/store/ringing/selectors';
+import { palettes } from '@/ui/palette';
+import { ThemeProvider } from '@/ui/ThemeProvider';
+
+import { Messages } from './Messages';
+import { useSwallowBack } from './useSwallowBack';
+
+export function useIsRinging(): boolean {
+  return useAppSelector((state) => selectOnScreen(state) !== undefined);
+}
+
+/** Fills the window: dark from its first frame, and with the ringing screen for as long as there is a ring. */
+export function RingingLayer(): ReactNode {
+  const ringing = useIsRinging();
+  useEffect(() => Keyboard.dismiss(), []);
+  useSwallowBack();
+  return (
+    <ThemeProvider scheme="night">
+      <View style={styles.layer}>
+        <StatusBar barStyle="light-content" />
+        {ringing && <RingingScreen />}
+        {ringing && <Messages place="top" undo={false} />}
+      </View>
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, backgroundColor: palettes.night.ground },
+});
