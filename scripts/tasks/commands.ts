@@ -15,4 +15,6 @@ export const COMMANDS: Record<string, Command> = {
   format: { run: ['prettier', '--write', '--log-level=warn', '.'] },
   tones: { run: script('scripts/tones/cli.ts') },
   icons: { run: script('scripts/icons/cli.ts'), needs: ['chromium'] },
+  android: { run: script('scripts/android/cli.ts', 'install') },
+  apk: { run: script('scripts/android/cli.ts', 'apk') },
 };
