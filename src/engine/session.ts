@@ -47,12 +47,14 @@ export function openSession(planText: string | null, stateText: string | null, o
       };
       const { engine: after, effects } = step(before, event, readings, offsetAt);
       const changed = after.state !== savedState;
-      const statusChanged = changed || engine === null || after.live.feedback !== before.live.feedback;
+      const first = engine === null;
+      const statusChanged = changed || first || after.live.feedback !== before.live.feedback;
       engine = after;
       return {
         plan: after.plan === before.plan ? undefined : JSON.stringify(after.plan),
         state: changed ? JSON.stringify(after.state) : undefined,
-        lifeline: changed ? lifelineOf(after.state) : undefined,
+        // The last process may have died between writing the state and writing the lifeline.
+        lifeline: changed || first ? lifelineOf(after.state) : undefined,
         effects,
         statusChanged,
       };
