@@ -1,11 +1,58 @@
-import type { ReactNode } from 'react';
+import { mdiNfcVariantOff } from '@mdi/js';
+import { useRef, useState, type ReactNode } from 'react';
 
+import { useAppDispatch, useAppSelector, usePlatform } from '@/store/hooks';
+import { registerTag } from '@/store/tags/thunks';
+import { EmptyState } from '@/ui/EmptyState';
 import { Screen } from '@/ui/Screen';
 
-export function RegisterTagScreen({ onDone }: { onDone: (tagId: string | null) => void }): ReactNode {
+import { LabelForm } from './LabelForm';
+import { ReadPrompt } from './ReadPrompt';
+import { useTagReading } from './useTagReading';
+
+interface Props {
+  /** Takes the new tag's id, or null if the user went back. */
+  onDone: (tagId: string | null) => void;
+}
+
+export function RegisterTagScreen({ onDone }: Props): ReactNode {
+  const dispatch = useAppDispatch();
+  const { phone } = usePlatform();
+  const nfc = useAppSelector((state) => state.phone.nfc);
+  const inBrowser = useAppSelector((state) => state.phone.lacks.includes('ringsWhenClosed'));
+  const reading = useTagReading();
+  const [label, setLabel] = useState('');
+  const saved = useRef<string | null>(null);
+
+  function save(uid: string): void {
+    // A second tap can land while the screen slides away.
+    if (saved.current) return;
+    saved.current = dispatch(registerTag(uid, label));
+    if (saved.current) onDone(saved.current);
+  }
+
+  let content = <ReadPrompt reading={reading} />;
+  if (reading?.stage === 'confirmed') {
+    content = <LabelForm label={label} onChange={setLabel} onSave={() => save(reading.uid)} />;
+  } else if (nfc === 'none') {
+    const detail = inBrowser
+      ? 'Tags need the phone app, or Chrome on an Android phone. Alarms work without one.'
+      : 'Alarms work without a tag. To make one harder to sleep through, try the stay-up check in its options.';
+    content = <EmptyState icon={mdiNfcVariantOff} message="This phone has no NFC" detail={detail} />;
+  } else if (nfc === 'off') {
+    content = (
+      <EmptyState
+        icon={mdiNfcVariantOff}
+        message="Turn on NFC"
+        detail={inBrowser ? 'Switch it on, and let this site use it.' : 'The phone needs it to read a tag.'}
+        action={{ label: inBrowser ? 'Try again' : 'Open settings', onPress: () => phone.fix('nfc') }}
+      />
+    );
+  }
+
   return (
     <Screen title="Register tag" onBack={() => onDone(null)}>
-      {null}
+      {content}
     </Screen>
   );
 }
