@@ -36,3 +36,6 @@ export function repeatName(days: readonly number[], firstDay: number): string {
   const chosen = weekFrom(firstDay).filter((day) => days.includes(day));
   return set?.[0] ?? chosen.map((day) => short(dayName(day))).join(', ');
 }
+
+/** "12 Jan". */
+export const dayAndMonth = (date: string): string => shortDate(date).slice(4);

@@ -1,0 +1,26 @@
+import type { OccurrenceView } from '@/engine/status';
+import type { PhoneState } from '@/store/ports';
+
+export function tagInstruction({ phase, route, scanned }: OccurrenceView, nfc: PhoneState['nfc']): string {
+  if (nfc === 'none') return 'This phone has no NFC';
+  if (nfc === 'off') return 'Turn on NFC to dismiss';
+  if (phase === 'checking') return 'Scan your tag to show that you are up';
+  return route.length > 1 ? `Scan tag ${scanned + 1} of ${route.length}` : 'Scan your tag to dismiss';
+}
+
+export function snoozesLeftText(left: number): string {
+  if (left === 0) return 'No snoozes left';
+  return left === 1 ? '1 snooze left' : `${left} snoozes left`;
+}
+
+/** What becomes of a ring that nobody answers, where that is worth knowing. `time` is when it runs out. */
+export function endingText({ phase, hushed, guarded, retriesLeft }: OccurrenceView, time: string): string | null {
+  if (phase === 'checking') return null;
+  if (hushed) return 'Rings in full when your call ends';
+  if (retriesLeft === 0) return guarded ? `Stops by itself at ${time}` : null;
+  return `Pauses at ${time}, then rings again ${retriesLeft === 1 ? 'once more' : `up to ${retriesLeft} times`}`;
+}
+
+export function waitingText(count: number): string {
+  return count === 1 ? 'Another alarm is waiting' : `${count} more alarms are waiting`;
+}
