@@ -6,7 +6,7 @@ import { selectAlarm } from '@/store/alarms/selectors';
 import { editAlarm, SCAN_FIRST } from '@/store/alarms/thunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectIsGuarded, selectOccurrenceOf } from '@/store/ringing/selectors';
-import { clockFace } from '@/ui/clockFace';
+import { alarmTitle } from '@/ui/alarmTitle';
 import { Dialog } from '@/ui/Dialog';
 import { Divider } from '@/ui/Divider';
 import { EmptyState } from '@/ui/EmptyState';
@@ -39,7 +39,6 @@ export function OptionsSheet({ alarmId, onClose, hidden, onRegisterTag }: Props)
   const resting = useAppSelector((state) => selectOccurrenceOf(state, alarmId)?.phase === 'resting');
   // Only the changes are kept, so that Done undoes nothing that happened to the alarm meanwhile.
   const [changes, setChanges] = useState<Changes>({});
-  const [refusal, setRefusal] = useState<string>();
   const [asking, setAsking] = useState(false);
   if (!alarm || hidden) return null;
 
@@ -53,15 +52,13 @@ export function OptionsSheet({ alarmId, onClose, hidden, onRegisterTag }: Props)
 
   function save(): void {
     if (!changed || dispatch(editAlarm(alarmId, changes))) onClose();
-    // The toast that gives the reason is behind the sheet.
-    else setRefusal(dispatch((_, getState) => getState().messages.latest?.text));
   }
 
   return (
     <>
       <Sheet
         title="Alarm options"
-        subtitle={[clockFace(alarm, hour24).text, alarm.name].filter(Boolean).join(' · ')}
+        subtitle={alarmTitle(alarm, hour24)}
         action={guarded ? undefined : { label: 'Done', onPress: save }}
         onClose={changed ? () => setAsking(true) : onClose}
       >
@@ -99,9 +96,6 @@ export function OptionsSheet({ alarmId, onClose, hidden, onRegisterTag }: Props)
           confirm={{ label: 'Discard', danger: true, onPress: onClose }}
           onClose={() => setAsking(false)}
         />
-      )}
-      {refusal && (
-        <Dialog title="Not saved" message={refusal} closeLabel="Keep editing" onClose={() => setRefusal(undefined)} />
       )}
     </>
   );

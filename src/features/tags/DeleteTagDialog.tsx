@@ -7,8 +7,8 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import type { Alarm, NfcTag } from '@/store/model';
 import { selectOccurrences } from '@/store/ringing/selectors';
 import { deleteTag } from '@/store/tags/thunks';
+import { alarmTitle } from '@/ui/alarmTitle';
 import { Banner } from '@/ui/Banner';
-import { clockFace } from '@/ui/clockFace';
 import { Dialog } from '@/ui/Dialog';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
@@ -52,7 +52,7 @@ function Affected({ alarms, outcome }: { alarms: Alarm[]; outcome: string }): Re
       </Text>
       {alarms.slice(0, MOST_NAMED).map((alarm) => (
         <Text key={alarm.id} variant="title">
-          {[clockFace(alarm, hour24).text, alarm.name].filter(Boolean).join(' · ')}
+          {alarmTitle(alarm, hour24)}
         </Text>
       ))}
       {alarms.length > MOST_NAMED && <Text color="muted">and {alarms.length - MOST_NAMED} more</Text>}

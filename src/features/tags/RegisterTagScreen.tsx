@@ -3,8 +3,10 @@ import { useRef, useState, type ReactNode } from 'react';
 
 import { useAppDispatch, useAppSelector, usePlatform } from '@/store/hooks';
 import { registerTag } from '@/store/tags/thunks';
+import { Dialog } from '@/ui/Dialog';
 import { EmptyState } from '@/ui/EmptyState';
 import { Screen } from '@/ui/Screen';
+import { useBack } from '@/ui/useBack';
 
 import { LabelForm } from './LabelForm';
 import { ReadPrompt } from './ReadPrompt';
@@ -22,7 +24,10 @@ export function RegisterTagScreen({ onDone }: Props): ReactNode {
   const inBrowser = useAppSelector((state) => state.phone.lacks.includes('ringsWhenClosed'));
   const reading = useTagReading();
   const [label, setLabel] = useState('');
+  const [asking, setAsking] = useState(false);
   const saved = useRef<string | null>(null);
+  const back = (): void => (reading?.stage === 'confirmed' ? setAsking(true) : onDone(null));
+  useBack(back);
 
   function save(uid: string): void {
     // A second tap can land while the screen slides away.
@@ -51,8 +56,17 @@ export function RegisterTagScreen({ onDone }: Props): ReactNode {
   }
 
   return (
-    <Screen title="Register tag" onBack={() => onDone(null)}>
+    <Screen title="Register tag" onBack={back}>
       {content}
+      {asking && (
+        <Dialog
+          title="Discard this tag?"
+          message="It is not saved yet."
+          closeLabel="Keep editing"
+          confirm={{ label: 'Discard', danger: true, onPress: () => onDone(null) }}
+          onClose={() => setAsking(false)}
+        />
+      )}
     </Screen>
   );
 }
