@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { AppStore } from '@/store/createStore';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -13,6 +13,7 @@ import { Messages } from './Messages';
 import { Navigation } from './Navigation';
 import { Providers } from './Providers';
 import { RingingLayer, useIsRinging } from './RingingLayer';
+import { useStatusIcons } from './useStatusIcons';
 import { Failed, Loading } from './waiting';
 
 export function App({ store }: { store: AppStore }): ReactNode {
@@ -27,9 +28,9 @@ export function App({ store }: { store: AppStore }): ReactNode {
 function Layers(): ReactNode {
   const { colors, dark } = useTheme();
   const ringing = useIsRinging();
+  useStatusIcons(dark || ringing);
   return (
     <View style={[styles.fill, { backgroundColor: colors.ground }]}>
-      <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
       <OverlayProvider hidden={ringing} floating={<Messages place="top" />}>
         <Concealed hidden={ringing}>
           <CrashGuard>

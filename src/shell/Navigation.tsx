@@ -69,6 +69,7 @@ export function Navigation(): ReactNode {
           )}
         </Stack.Screen>
       </Stack.Navigator>
+      <Later quiet>{() => null}</Later>
     </NavigationContainer>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useIsCovered } from '@/ui/OverlayProvider';
 
 import { Messages, type Place } from './Messages';
+import { TapShield } from './TapShield';
 
 /** A route's screen, with the messages over it while it is in front. */
 export function Page({ messages, children }: { messages: Place; children: ReactNode }): ReactNode {
@@ -12,6 +13,7 @@ export function Page({ messages, children }: { messages: Place; children: ReactN
   return (
     <>
       {children}
+      <TapShield />
       {focused && !covered && <Messages place={messages} />}
     </>
   );

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { Keyboard, StatusBar, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { RingingScreen } from '@/features/ringing/RingingScreen';
 import { useAppSelector } from '@/store/hooks';
@@ -22,7 +22,6 @@ export function RingingLayer(): ReactNode {
   return (
     <ThemeProvider scheme="night">
       <View style={styles.layer}>
-        <StatusBar barStyle="light-content" />
         {ringing && <RingingScreen />}
         {ringing && <Messages place="top" undo={false} />}
       </View>

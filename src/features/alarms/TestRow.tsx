@@ -1,0 +1,47 @@
+import { mdiBellRingOutline } from '@mdi/js';
+import { useEffect, useReducer, type ReactNode } from 'react';
+
+import { TEST_DELAY } from '@/engine/actions';
+import type { OccurrenceView } from '@/engine/status';
+import { SECOND } from '@/engine/time';
+import { useAppDispatch, useAppSelector, usePlatform } from '@/store/hooks';
+import { selectOccurrences } from '@/store/ringing/selectors';
+import { askEngine } from '@/store/ringing/thunks';
+import { Button } from '@/ui/Button';
+import { Row } from '@/ui/Row';
+
+import { useWhen } from './useWhen';
+
+/** The alarm's test while there is one, and otherwise, given `onStart`, the way to start one. */
+export function TestRow({ alarmId, onStart }: { alarmId: string; onStart?: () => void }): ReactNode {
+  const test = useAppSelector((state) =>
+    selectOccurrences(state).find((each) => each.test && each.alarmId === alarmId),
+  );
+  if (test) return <Countdown test={test} />;
+  const hint = `Rings in ${TEST_DELAY / SECOND} s, and is not counted`;
+  return onStart && <Row icon={mdiBellRingOutline} label="Test this alarm" hint={hint} onPress={onStart} />;
+}
+
+function Countdown({ test }: { test: OccurrenceView }): ReactNode {
+  const dispatch = useAppDispatch();
+  const { clock } = usePlatform();
+  const { timeOf } = useWhen();
+  const canLock = useAppSelector((state) => !state.phone.lacks.includes('ringsWhenClosed'));
+  const [ticks, tick] = useReducer((count: number) => count + 1, 0);
+  const counting = test.phase === 'waiting';
+  useEffect(() => (counting ? clock.after(SECOND, tick) : undefined), [clock, counting, ticks]);
+
+  let label = 'Test under way';
+  if (counting) label = `Test rings in ${Math.max(1, Math.round((test.until - clock.now()) / SECOND))} s`;
+  if (test.phase === 'snoozed') label = `Test snoozed until ${timeOf(test.until)}`;
+  const cancel = (): void => void dispatch(askEngine({ type: 'dismiss', occurrenceId: test.id }));
+  return (
+    <Row
+      icon={mdiBellRingOutline}
+      iconColor="accentText"
+      label={label}
+      hint={canLock ? 'Lock the phone now' : 'Keep this tab open'}
+      trailing={<Button variant="text" label="Cancel test" text="Cancel" onPress={cancel} />}
+    />
+  );
+}
