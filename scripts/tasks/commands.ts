@@ -13,6 +13,8 @@ export const COMMANDS: Record<string, Command> = {
   browser: { run: script('scripts/web/test.ts'), needs: ['chromium'] },
   scenario: { run: script('tests/scenarios/cli.ts'), takesFiles: true },
   format: { run: ['prettier', '--write', '--log-level=warn', '.'] },
+  'kotlin:format': { run: script('tests/jvm/kotlin/ktlint.ts', '--format'), needs: ['java', 'maven'] },
+  'kotlin:names': { run: script('tests/jvm/kotlin/check.ts', '--update'), needs: ['java', 'maven'] },
   tones: { run: script('scripts/tones/cli.ts') },
   icons: { run: script('scripts/icons/cli.ts'), needs: ['chromium'] },
   android: { run: script('scripts/android/cli.ts', 'install') },

@@ -1,0 +1,604 @@
+AlarmHost.kt:
+  - Context
+  - applicationContext
+  - assets
+  - createDeviceProtectedStorageContext
+  - import android.content.Context
+  - use (UNRESOLVED_REFERENCE_WRONG_RECEIVER)
+AlarmHostModule.kt:
+  - AsyncFunction
+  - Context
+  - DateFormat
+  - Events
+  - Function (INTERFACE_AS_FUNCTION)
+  - Module
+  - ModuleDefinition
+  - Name
+  - OnActivityResult
+  - OnCreate
+  - OnDestroy
+  - Permissions
+  - Promise
+  - Queues
+  - appContext
+  - data
+  - import android.content.Context
+  - import android.text.format.DateFormat
+  - import expo.modules.interfaces.permissions.Permissions
+  - import expo.modules.kotlin.Promise
+  - import expo.modules.kotlin.functions.Queues
+  - import expo.modules.kotlin.modules.Module
+  - import expo.modules.kotlin.modules.ModuleDefinition
+  - override definition
+  - reject
+  - requestCode
+  - resultCode
+  - sendEvent
+AlarmHostPackage.kt:
+  - <init>
+  - Application
+  - ApplicationLifecycleListener
+  - Context
+  - Package (SUPERTYPE_NOT_INITIALIZED)
+  - import android.app.Application
+  - import android.content.Context
+  - import expo.modules.core.interfaces.ApplicationLifecycleListener
+  - import expo.modules.core.interfaces.Package
+  - override createApplicationLifecycleListeners
+  - override onCreate
+  - registerActivityLifecycleCallbacks
+AndroidDevice.kt:
+  - Context
+  - DateFormat
+  - SystemClock
+  - import android.content.Context
+  - import android.os.SystemClock
+  - import android.text.format.DateFormat
+Beeper.kt:
+  - AudioManager
+  - ToneGenerator
+  - import android.media.AudioManager
+  - import android.media.ToneGenerator
+  - release
+  - startTone
+Buzzer.kt:
+  - Build
+  - Context
+  - VibrationAttributes
+  - VibrationEffect
+  - Vibrator
+  - cancel
+  - getSystemService
+  - import android.content.Context
+  - import android.os.Build
+  - import android.os.VibrationAttributes
+  - import android.os.VibrationEffect
+  - import android.os.Vibrator
+  - java (UNRESOLVED_REFERENCE_WRONG_RECEIVER)
+  - vibrate
+CallRoute.kt:
+  - AudioDeviceInfo
+  - AudioManager
+  - Build
+  - Context
+  - availableCommunicationDevices
+  - clearCommunicationDevice
+  - getStreamVolume
+  - getSystemService
+  - import android.content.Context
+  - import android.media.AudioDeviceInfo
+  - import android.media.AudioManager
+  - import android.os.Build
+  - isSpeakerphoneOn
+  - it
+  - java (UNRESOLVED_REFERENCE_WRONG_RECEIVER)
+  - mode
+  - setCommunicationDevice
+  - setStreamVolume
+Channels.kt:
+  - AudioAttributes
+  - AudioManager
+  - import android.media.AudioAttributes
+  - import android.media.AudioManager
+Conditions.kt:
+  - ActivityManager
+  - BatteryManager
+  - Build
+  - Context
+  - Intent
+  - IntentFilter
+  - KeyguardManager
+  - NfcAdapter
+  - NfcManager
+  - NotificationManager
+  - PackageManager
+  - Settings
+  - UserManager
+  - areNotificationsEnabled
+  - canUseFullScreenIntent
+  - compareTo
+  - contentResolver
+  - createDeviceProtectedStorageContext
+  - getIntExtra
+  - getNotificationChannel
+  - getSystemService
+  - import android.app.ActivityManager
+  - import android.app.KeyguardManager
+  - import android.app.NotificationManager
+  - import android.content.Context
+  - import android.content.Intent
+  - import android.content.IntentFilter
+  - import android.content.pm.PackageManager
+  - import android.nfc.NfcAdapter
+  - import android.nfc.NfcManager
+  - import android.os.BatteryManager
+  - import android.os.Build
+  - import android.os.UserManager
+  - import android.provider.Settings
+  - isEnabled
+  - java (UNRESOLVED_REFERENCE_WRONG_RECEIVER)
+  - packageManager
+  - registerReceiver
+DoNotDisturb.kt:
+  - (policy.priorityCategories and category) != 0 (EQUALITY_NOT_APPLICABLE)
+  - Build
+  - Context
+  - NotificationManager
+  - consolidatedNotificationPolicy
+  - currentInterruptionFilter
+  - getSystemService
+  - import android.app.NotificationManager
+  - import android.content.Context
+  - import android.os.Build
+  - java (UNRESOLVED_REFERENCE_WRONG_RECEIVER)
+  - notificationPolicy
+  - priorityCategories
+Documents.kt:
+  - Activity
+  - Context
+  - Intent
+  - OpenableColumns
+  - Promise
+  - Uri
+  - addCategory
+  - contentResolver
+  - dataString
+  - getLong
+  - getString
+  - import android.app.Activity
+  - import android.content.Context
+  - import android.content.Intent
+  - import android.net.Uri
+  - import android.provider.OpenableColumns
+  - import expo.modules.kotlin.Promise
+  - isNull
+  - moveToFirst
+  - read
+  - startActivityForResult
+  - write
+FlapClockView.kt:
+  - AttributeSet
+  - Canvas
+  - Context
+  - DateFormat
+  - Paint
+  - R
+  - View
+  - contentDescription
+  - context (FUNCTION_CALL_EXPECTED)
+  - drawRect
+  - drawRoundRect
+  - drawText
+  - getColor
+  - import android.content.Context
+  - import android.graphics.Canvas
+  - import android.graphics.Paint
+  - import android.text.format.DateFormat
+  - import android.util.AttributeSet
+  - import android.view.View
+  - import app.nfcalarmclock.host.R
+  - override onDraw
+  - override onMeasure
+  - postInvalidateDelayed
+  - resources
+  - setMeasuredDimension
+  - width
+Focus.kt:
+  - AudioFocusRequest
+  - AudioManager
+  - Context
+  - abandonAudioFocusRequest
+  - getSystemService
+  - import android.content.Context
+  - import android.media.AudioFocusRequest
+  - import android.media.AudioManager
+  - java (UNRESOLVED_REFERENCE_WRONG_RECEIVER)
+  - requestAudioFocus
+Foreground.kt:
+  - Activity
+  - Application
+  - BroadcastReceiver
+  - Build
+  - Bundle
+  - Context
+  - Handler
+  - Intent
+  - IntentFilter
+  - Looper
+  - NfcAdapter
+  - NotificationManager
+  - applicationContext
+  - import android.app.Activity
+  - import android.app.Application
+  - import android.app.NotificationManager
+  - import android.content.BroadcastReceiver
+  - import android.content.Context
+  - import android.content.Intent
+  - import android.content.IntentFilter
+  - import android.nfc.NfcAdapter
+  - import android.os.Build
+  - import android.os.Bundle
+  - import android.os.Handler
+  - import android.os.Looper
+  - override onActivityCreated
+  - override onActivityDestroyed
+  - override onActivityPaused
+  - override onActivityResumed
+  - override onActivitySaveInstanceState
+  - override onActivityStarted
+  - override onActivityStopped
+  - override onReceive
+  - packageName
+  - registerReceiver
+Grants.kt:
+  - Build
+  - Manifest
+  - Permissions
+  - PermissionsResponseListener
+  - PermissionsStatus
+  - askForPermissions
+  - getPermissions
+  - import android.Manifest
+  - import android.os.Build
+  - import expo.modules.interfaces.permissions.Permissions
+  - import expo.modules.interfaces.permissions.PermissionsResponseListener
+  - import expo.modules.interfaces.permissions.PermissionsStatus
+  - it
+  - status
+HostThread.kt:
+  - Handler
+  - HandlerThread
+  - Log
+  - import android.os.Handler
+  - import android.os.HandlerThread
+  - import android.util.Log
+  - looper
+  - postDelayed
+  - removeCallbacks
+  - start
+Interruptions.kt:
+  - Context
+  - createDeviceProtectedStorageContext
+  - exists
+  - import android.content.Context
+MusicLibrary.kt:
+  - AssetFileDescriptor
+  - Build
+  - Bundle
+  - ContentResolver
+  - ContentUris
+  - Context
+  - Cursor
+  - MediaStore
+  - Uri
+  - close
+  - contentResolver
+  - getLong
+  - getString
+  - import android.content.ContentResolver
+  - import android.content.ContentUris
+  - import android.content.Context
+  - import android.content.res.AssetFileDescriptor
+  - import android.database.Cursor
+  - import android.net.Uri
+  - import android.os.Build
+  - import android.os.Bundle
+  - import android.provider.MediaStore
+  - moveToNext
+  - openAssetFileDescriptor
+  - query
+  - use (UNRESOLVED_REFERENCE_WRONG_RECEIVER)
+NativeRingActivity.kt:
+  - Activity
+  - Bundle
+  - JSONObject
+  - R
+  - TextView
+  - View
+  - findViewById
+  - getColor
+  - import android.app.Activity
+  - import android.os.Bundle
+  - import android.view.View
+  - import android.widget.TextView
+  - import app.nfcalarmclock.host.R
+  - import org.json.JSONObject
+  - onCreate
+  - override onCreate
+  - setContentView
+  - window
+NoticeBoard.kt:
+  - Context
+  - NotificationManager
+  - activeNotifications
+  - activeNotifications (ITERATOR_AMBIGUITY)
+  - cancel
+  - createNotificationChannels
+  - getSystemService
+  - import android.app.NotificationManager
+  - import android.content.Context
+  - java (UNRESOLVED_REFERENCE_WRONG_RECEIVER)
+  - notify
+NoticeChannel.kt:
+  - Context
+  - NotificationChannel
+  - NotificationManager
+  - Uri
+  - import android.app.NotificationChannel
+  - import android.app.NotificationManager
+  - import android.content.Context
+  - import android.net.Uri
+  - packageName
+NoticeReceiver.kt:
+  - BroadcastReceiver
+  - Context
+  - Intent
+  - PendingIntent
+  - Uri
+  - data
+  - goAsync
+  - import android.app.PendingIntent
+  - import android.content.BroadcastReceiver
+  - import android.content.Context
+  - import android.content.Intent
+  - import android.net.Uri
+  - override onReceive
+Player.kt:
+  - AssetFileDescriptor
+  - Context
+  - MediaPlayer
+  - R
+  - import android.content.Context
+  - import android.content.res.AssetFileDescriptor
+  - import android.media.MediaPlayer
+  - import app.nfcalarmclock.host.R
+  - release
+  - resources
+  - setVolume
+  - use (UNRESOLVED_REFERENCE_WRONG_RECEIVER)
+Postings.kt:
+  - Build
+  - Context
+  - Icon
+  - Intent
+  - Notification
+  - PendingIntent
+  - R
+  - build
+  - getColor
+  - import android.app.Notification
+  - import android.app.PendingIntent
+  - import android.content.Context
+  - import android.content.Intent
+  - import android.graphics.drawable.Icon
+  - import android.os.Build
+  - import app.nfcalarmclock.host.R
+  - setCategory
+  - setOngoing
+  - setOnlyAlertOnce
+  - setStyle
+Preview.kt:
+  - Context
+  - import android.content.Context
+RequestActivity.kt:
+  - Activity
+  - AlarmClock
+  - Bundle
+  - Intent
+  - JSONObject
+  - extras
+  - finish
+  - import android.app.Activity
+  - import android.content.Intent
+  - import android.os.Bundle
+  - import android.provider.AlarmClock
+  - import org.json.JSONObject
+  - intent
+  - keySet (ITERATOR_AMBIGUITY)
+  - onCreate
+  - override onCreate
+  - startActivity
+RingScreens.kt:
+  - Activity
+  - Build
+  - Context
+  - Intent
+  - WindowManager
+  - finish
+  - import android.app.Activity
+  - import android.content.Context
+  - import android.content.Intent
+  - import android.os.Build
+  - import android.view.WindowManager
+  - isFinishing
+  - javaClass (DEPRECATION_ERROR)
+  - packageName
+  - setShowWhenLocked
+  - setTurnScreenOn
+  - startActivity
+  - window
+RingService.kt:
+  - Build
+  - Context
+  - IBinder
+  - Intent
+  - Service
+  - ServiceInfo
+  - import android.app.Service
+  - import android.content.Context
+  - import android.content.Intent
+  - import android.content.pm.ServiceInfo
+  - import android.os.Build
+  - import android.os.IBinder
+  - onDestroy
+  - override onBind
+  - override onDestroy
+  - override onStartCommand
+  - startForeground
+  - startForegroundService
+  - stopSelf
+RingingActivity.kt:
+  - Bundle
+  - Color
+  - DefaultReactActivityDelegate
+  - ReactActivity
+  - ReactActivityDelegate
+  - ReactActivityDelegateWrapper
+  - WindowCompat
+  - import android.graphics.Color
+  - import android.os.Bundle
+  - import androidx.core.view.WindowCompat
+  - import com.facebook.react.ReactActivity
+  - import com.facebook.react.ReactActivityDelegate
+  - import com.facebook.react.defaults.DefaultReactActivityDelegate
+  - import expo.modules.ReactActivityDelegateWrapper
+  - mainComponentName
+  - onCreate
+  - override createReactActivityDelegate
+  - override getMainComponentName
+  - override onBackPressed
+  - override onCreate
+  - window
+Slots.kt:
+  - AlarmManager
+  - Build
+  - Context
+  - Intent
+  - PendingIntent
+  - canScheduleExactAlarms
+  - cancel
+  - getSystemService
+  - import android.app.AlarmManager
+  - import android.app.PendingIntent
+  - import android.content.Context
+  - import android.content.Intent
+  - import android.os.Build
+  - java (UNRESOLVED_REFERENCE_WRONG_RECEIVER)
+  - setAlarmClock
+  - setWindow
+SystemPages.kt:
+  - Activity
+  - Intent
+  - KeyguardManager
+  - Settings
+  - Uri
+  - getSystemService
+  - import android.app.Activity
+  - import android.app.KeyguardManager
+  - import android.content.Intent
+  - import android.net.Uri
+  - import android.provider.Settings
+  - java (UNRESOLVED_REFERENCE_WRONG_RECEIVER)
+  - override onDismissSucceeded
+  - packageName
+  - startActivity
+SystemReceiver.kt:
+  - BroadcastReceiver
+  - Context
+  - Intent
+  - action
+  - goAsync
+  - import android.content.BroadcastReceiver
+  - import android.content.Context
+  - import android.content.Intent
+  - override onReceive
+TagReader.kt:
+  - Activity
+  - Context
+  - NfcAdapter
+  - Tag
+  - applicationContext
+  - const (TYPE_CANT_BE_USED_FOR_CONST_VAL)
+  - disableReaderMode
+  - enableReaderMode
+  - id
+  - ignore
+  - import android.app.Activity
+  - import android.content.Context
+  - import android.nfc.NfcAdapter
+  - import android.nfc.Tag
+  - takeIf (UNRESOLVED_REFERENCE_WRONG_RECEIVER)
+Vigil.kt:
+  - Context
+  - PowerManager
+  - acquire
+  - getSystemService
+  - import android.content.Context
+  - import android.os.PowerManager
+  - java (UNRESOLVED_REFERENCE_WRONG_RECEIVER)
+  - release
+  - setReferenceCounted
+  - stopSelf
+Voice.kt:
+  - Bundle
+  - Context
+  - TextToSpeech
+  - UtteranceProgressListener
+  - defaultVoice
+  - features
+  - import android.content.Context
+  - import android.os.Bundle
+  - import android.speech.tts.TextToSpeech
+  - import android.speech.tts.UtteranceProgressListener
+  - isNetworkConnectionRequired
+  - let (UNRESOLVED_REFERENCE_WRONG_RECEIVER)
+  - locale
+  - name
+  - not
+  - override onDone
+  - override onError
+  - override onStart
+  - putFloat
+  - setAudioAttributes
+  - setOnUtteranceProgressListener
+  - setVoice
+  - shutdown
+  - speak
+  - stop
+  - useOfflineVoice (INAPPLICABLE_CANDIDATE)
+  - voices
+Volumes.kt:
+  - AudioManager
+  - Build
+  - Context
+  - getStreamMaxVolume
+  - getStreamMinVolume
+  - getStreamVolume
+  - getSystemService
+  - import android.content.Context
+  - import android.media.AudioManager
+  - import android.os.Build
+  - java (UNRESOLVED_REFERENCE_WRONG_RECEIVER)
+  - ringerMode
+  - setStreamVolume
+WakeReceiver.kt:
+  - BroadcastReceiver
+  - Context
+  - Intent
+  - acquire
+  - action
+  - goAsync
+  - import android.content.BroadcastReceiver
+  - import android.content.Context
+  - import android.content.Intent
+  - override onReceive
