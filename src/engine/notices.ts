@@ -13,8 +13,8 @@ const MOST_NOTICES = 10;
 
 /** Tells the host what to show, and whether to listen for tags, if either has changed. */
 export function showNotices(turn: Turn): void {
-  const { state, plan, live } = turn;
-  const soon = plan?.noticeBefore ? withinLead(turn).slice(0, 1) : [];
+  const { state, live } = turn;
+  const soon = withinLead(turn).slice(0, 1);
   const notices = inPhase(state, 'ringing')
     .concat(inPhase(state, 'checking'), inPhase(state, 'snoozed', 'waiting'))
     .slice(0, MOST_NOTICES)

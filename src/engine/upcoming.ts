@@ -18,8 +18,9 @@ export function comingRing(alarm: PlannedAlarm, cursor: Cursor, offsetAt: Offset
   return isWavedOff(cursor, cursor.next) ? ringAfter(alarm, cursor.next, offsetAt) : cursor.next;
 }
 
+/** The rings that can be ended early. None unless the user asked, or trying out a new tag could cost them an alarm. */
 export function withinLead(turn: Turn): UpcomingRing[] {
-  return turn.state.upcoming.filter(({ at }) => at - turn.now <= LEAD);
+  return turn.plan?.noticeBefore ? turn.state.upcoming.filter(({ at }) => at - turn.now <= LEAD) : [];
 }
 
 /** Sums up the cursors, if any has changed, as the moment of the next work and the next few rings. */

@@ -103,7 +103,7 @@ export const settingsSchema = z.object({
   pausedUntil: date,
   /** The first day on which tags are needed again. */
   awayUntil: date,
-  /** A quiet notice, with Skip, an hour before each alarm. */
+  /** In the hour before each alarm, a quiet notice offers Skip, and the alarm's tag ends that morning. */
   noticeBefore: z.boolean(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
