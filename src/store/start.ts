@@ -9,7 +9,7 @@ import type { Stop } from './ports';
 import { askEngine, receiveStatus } from './ringing/thunks';
 import { loadFailed, phoneChanged } from './session';
 import type { Thunk } from './state';
-import { dropUnscannableTags } from './tags/thunks';
+import { dropUnscannableTags, forgetMissingTags } from './tags/thunks';
 import { errorText } from './text';
 
 /** Connects the store to its device. The engine's status flows first, so that a ring shows even if the data will not load. */
@@ -43,6 +43,7 @@ export function load(): Thunk<Promise<void>> {
     const { status, alarms } = getState();
     if (status) dispatch(receiveStatus(status));
     for (const id of alarms.pendingIds) dispatch(alarmDeleted(id));
+    dispatch(forgetMissingTags());
     dispatch(dropUnscannableTags());
   };
 }

@@ -1,4 +1,5 @@
 import { tagDeleted } from '../actions';
+import { tagsOf, withTags } from '../alarms/rules';
 import { selectAlarms } from '../alarms/selectors';
 import { alarmEdited } from '../alarms/slice';
 import { messageShown, refuse } from '../messages';
@@ -41,5 +42,19 @@ export function dropUnscannableTags(): Thunk {
     if (affected.length === 0) return;
     const alarms = affected.length === 1 ? '1 alarm no longer needs' : `${affected.length} alarms no longer need`;
     dispatch(messageShown({ text: `This phone has no NFC, so ${alarms} a tag`, tone: 'warning' }));
+  };
+}
+
+/** A tag whose row is damaged is treated as deleted, so that its alarms ask for another and can still be edited. */
+export function forgetMissingTags(): Thunk {
+  return (dispatch, getState) => {
+    const { ids } = getState().tags;
+    for (const alarm of selectAlarms(getState())) {
+      const named = tagsOf(alarm);
+      const kept = named.filter((id) => ids.includes(id));
+      const nfcRequired = alarm.nfcRequired && ids.length > 0;
+      if (kept.length === named.length && nfcRequired === alarm.nfcRequired) continue;
+      dispatch(alarmEdited({ ...alarm, ...withTags(kept), nfcRequired }));
+    }
   };
 }
