@@ -10,6 +10,12 @@ const MISSING_INTL = ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmen
   message: 'Hermes lacks it, though Node and browsers have it.',
 }));
 
+const ZOD_EXTRAS = ['locales', 'compile', 'serialize', 'deserialize', 'toJSONSchema'].map((property) => ({
+  object: 'z',
+  property,
+  message: 'metro.config.js leaves it out of the app.',
+}));
+
 const FROM_HOST = 'The engine gets time, offsets and its seed from the host.';
 
 /** React Native's controls, and what src/ui has in their place. */
@@ -31,7 +37,12 @@ exports.bans = [
     files: ['src/**/*.{ts,tsx}'],
     rules: {
       'no-restricted-syntax': ['error', ...LOCAL_DATE],
-      'no-restricted-properties': ['error', ...MISSING_INTL, { object: 'Alert', message: 'Use Dialog from @/ui.' }],
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_INTL,
+        ...ZOD_EXTRAS,
+        { object: 'Alert', message: 'Use Dialog from @/ui.' },
+      ],
     },
   },
   {

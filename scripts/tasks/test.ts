@@ -5,7 +5,7 @@ import { CHECKS } from './checks';
 import { schedule, select } from './schedule';
 import { execute, type Check } from './task';
 
-/** Runs one check. A pass prints one line, with the tool's own count; a failure prints all of its output. */
+/** Runs one check. A pass prints one line, with its count or its "Measured:" line; a failure prints all its output. */
 async function runCheck(name: string, check: Check): Promise<boolean> {
   const started = performance.now();
   const { code, output } = await execute(check.run, ['ignore', 'pipe', 'pipe']);
@@ -14,8 +14,10 @@ async function runCheck(name: string, check: Check): Promise<boolean> {
     console.log(`${styleText('red', 'FAIL')}  ${label}\n\n${output.trimEnd()}\n`);
     return false;
   }
-  const count = [...stripVTControlCharacters(output).matchAll(/(\d+) passed/g)].at(-1)?.[1];
-  console.log(`${styleText('green', 'ok')}    ${label}${count ? `   ${count} tests` : ''}`);
+  const last = (pattern: RegExp): string | undefined =>
+    [...stripVTControlCharacters(output).matchAll(pattern)].at(-1)?.[1];
+  const figure = last(/^Measured: (.*)/gm) ?? last(/(\d+) passed/g)?.concat(' tests') ?? '';
+  console.log(`${styleText('green', 'ok')}    ${label}   ${figure}`.trimEnd());
   return true;
 }
 
