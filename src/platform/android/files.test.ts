@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
 
+import { MOST_BYTES } from '@/store/backup/backup';
+
 import { androidFiles } from './files';
 import { standIn } from './testing/standIn';
 
@@ -27,8 +29,7 @@ test('a file that states its size is not read until it is wanted', async () => {
 
 test('an endless file of unknown size is cut off, yet still shows as larger than a backup may be', async () => {
   const { size } = await withDocument(Infinity, null).files.pick();
-  expect(size).toBeGreaterThan(20 * 1024 * 1024);
-  expect(size).toBeLessThan(40 * 1024 * 1024);
+  expect(size).toBe(MOST_BYTES + 1);
 });
 
 test('a save that cannot be written fails with the cause', async () => {

@@ -1,9 +1,7 @@
+import { MOST_BYTES } from '@/store/backup/backup';
 import type { Files } from '@/store/ports';
 
 import type { AlarmHost } from './bridge';
-
-/** Well past the limit on a backup, so that a file of unknown size is seen to be too large without filling the memory. */
-const MOST_BYTES = 32 * 1024 * 1024;
 
 export function androidFiles(native: AlarmHost): Files {
   return {
@@ -11,7 +9,8 @@ export function androidFiles(native: AlarmHost): Files {
       const uri = await native.pickDocument();
       if (!uri) return null;
       const { name, size } = await native.describeDocument(uri);
-      const read = (): Promise<Uint8Array> => native.readDocument(uri, MOST_BYTES);
+      // One byte past the limit shows that a file of unknown size is too large, without filling the memory.
+      const read = (): Promise<Uint8Array> => native.readDocument(uri, MOST_BYTES + 1);
       if (typeof size === 'number') return { name, size, read };
       const bytes = await read();
       return { name, size: bytes.length, read: async () => bytes };

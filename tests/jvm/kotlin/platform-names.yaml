@@ -84,14 +84,12 @@ CallRoute.kt:
   - availableCommunicationDevices
   - clearCommunicationDevice
   - getStreamVolume
-  - getSystemService
   - import android.content.Context
   - import android.media.AudioDeviceInfo
   - import android.media.AudioManager
   - import android.os.Build
   - isSpeakerphoneOn
   - it
-  - java (UNRESOLVED_REFERENCE_WRONG_RECEIVER)
   - mode
   - setCommunicationDevice
   - setStreamVolume
@@ -121,7 +119,6 @@ Conditions.kt:
   - createDeviceProtectedStorageContext
   - getIntExtra
   - getNotificationChannel
-  - getSystemService
   - import android.app.ActivityManager
   - import android.app.KeyguardManager
   - import android.app.NotificationManager
@@ -135,10 +132,14 @@ Conditions.kt:
   - import android.os.Build
   - import android.os.UserManager
   - import android.provider.Settings
+  - isBackgroundRestricted
   - isEnabled
+  - isKeyguardLocked
+  - isUserUnlocked
   - java (UNRESOLVED_REFERENCE_WRONG_RECEIVER)
   - packageManager
   - registerReceiver
+  - system (INAPPLICABLE_CANDIDATE)
 DoNotDisturb.kt:
   - (policy.priorityCategories and category) != 0 (EQUALITY_NOT_APPLICABLE)
   - Build
@@ -146,11 +147,9 @@ DoNotDisturb.kt:
   - NotificationManager
   - consolidatedNotificationPolicy
   - currentInterruptionFilter
-  - getSystemService
   - import android.app.NotificationManager
   - import android.content.Context
   - import android.os.Build
-  - java (UNRESOLVED_REFERENCE_WRONG_RECEIVER)
   - notificationPolicy
   - priorityCategories
 Documents.kt:
@@ -208,11 +207,9 @@ Focus.kt:
   - AudioManager
   - Context
   - abandonAudioFocusRequest
-  - getSystemService
   - import android.content.Context
   - import android.media.AudioFocusRequest
   - import android.media.AudioManager
-  - java (UNRESOLVED_REFERENCE_WRONG_RECEIVER)
   - requestAudioFocus
 Foreground.kt:
   - Activity
@@ -250,7 +247,7 @@ Foreground.kt:
   - override onReceive
   - packageName
   - registerReceiver
-Grants.kt:
+Grant.kt:
   - Build
   - Manifest
   - Permissions
@@ -268,10 +265,8 @@ Grants.kt:
 HostThread.kt:
   - Handler
   - HandlerThread
-  - Log
   - import android.os.Handler
   - import android.os.HandlerThread
-  - import android.util.Log
   - looper
   - postDelayed
   - removeCallbacks
@@ -334,10 +329,8 @@ NoticeBoard.kt:
   - activeNotifications (ITERATOR_AMBIGUITY)
   - cancel
   - createNotificationChannels
-  - getSystemService
   - import android.app.NotificationManager
   - import android.content.Context
-  - java (UNRESOLVED_REFERENCE_WRONG_RECEIVER)
   - notify
 NoticeChannel.kt:
   - Context
@@ -363,6 +356,12 @@ NoticeReceiver.kt:
   - import android.content.Intent
   - import android.net.Uri
   - override onReceive
+Platform.kt:
+  - Context
+  - Log
+  - getSystemService
+  - import android.content.Context
+  - import android.util.Log
 Player.kt:
   - AssetFileDescriptor
   - Context
@@ -424,7 +423,7 @@ RingScreens.kt:
   - Context
   - Intent
   - WindowManager
-  - finish
+  - finishAndRemoveTask
   - import android.app.Activity
   - import android.content.Context
   - import android.content.Intent
@@ -487,13 +486,11 @@ Slots.kt:
   - PendingIntent
   - canScheduleExactAlarms
   - cancel
-  - getSystemService
   - import android.app.AlarmManager
   - import android.app.PendingIntent
   - import android.content.Context
   - import android.content.Intent
   - import android.os.Build
-  - java (UNRESOLVED_REFERENCE_WRONG_RECEIVER)
   - setAlarmClock
   - setWindow
 SystemPages.kt:
@@ -502,16 +499,16 @@ SystemPages.kt:
   - KeyguardManager
   - Settings
   - Uri
-  - getSystemService
   - import android.app.Activity
   - import android.app.KeyguardManager
   - import android.content.Intent
   - import android.net.Uri
   - import android.provider.Settings
-  - java (UNRESOLVED_REFERENCE_WRONG_RECEIVER)
   - override onDismissSucceeded
   - packageName
+  - requestDismissKeyguard
   - startActivity
+  - system (INAPPLICABLE_CANDIDATE)
 SystemReceiver.kt:
   - BroadcastReceiver
   - Context
@@ -541,14 +538,16 @@ TagReader.kt:
 Vigil.kt:
   - Context
   - PowerManager
+  - SystemClock
   - acquire
-  - getSystemService
   - import android.content.Context
   - import android.os.PowerManager
-  - java (UNRESOLVED_REFERENCE_WRONG_RECEIVER)
+  - import android.os.SystemClock
+  - newWakeLock
   - release
   - setReferenceCounted
   - stopSelf
+  - system (INAPPLICABLE_CANDIDATE)
 Voice.kt:
   - Bundle
   - Context
@@ -584,11 +583,9 @@ Volumes.kt:
   - getStreamMaxVolume
   - getStreamMinVolume
   - getStreamVolume
-  - getSystemService
   - import android.content.Context
   - import android.media.AudioManager
   - import android.os.Build
-  - java (UNRESOLVED_REFERENCE_WRONG_RECEIVER)
   - ringerMode
   - setStreamVolume
 WakeReceiver.kt:
