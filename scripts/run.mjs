@@ -23,3 +23,7 @@ const task = spawn('node', ['--import', 'tsx', 'scripts/tasks/main.ts', ...proce
 });
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => task.kill(signal));
 task.on('exit', (code, signal) => process.exit(code ?? 128 + constants.signals[signal]));
+
+// A signal sent to npm alone ends only the shell in between, which would leave a server running unseen.
+const parent = process.ppid;
+if (process.env.npm_lifecycle_event) setInterval(() => process.ppid === parent || task.kill(), 500).unref();
