@@ -36,7 +36,7 @@ export function ArrivalLine({ alarm, newTags }: Props): ReactNode {
         {clockFace(alarm, hour24).text}
       </Text>
       <View style={styles.words}>
-        <Text variant="label" color={enabled ? 'text' : 'muted'}>
+        <Text variant="label" color={enabled ? 'text' : 'muted'} style={styles.name}>
           {titleOf(name)}
         </Text>
         <Text variant="caption" color="muted">
@@ -62,4 +62,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(96), maxWidth: '100%' },
+  // Keeps a right-to-left name over its days, and not at the far edge.
+  name: { alignSelf: 'flex-start', maxWidth: '100%' },
 });

@@ -45,8 +45,8 @@ export function mergeSettings(incoming: Settings, { settings, alarms }: RootStat
   const change = Object.fromEntries(taken.map((key) => [key, incoming[key]]));
   return {
     value: taken.length > 0 ? { ...settings, ...change } : undefined,
-    changed: sentence('Settings are taken from the backup for', taken),
-    dropped: sentence('Your settings here stay, in place of the backup’s, for', kept),
+    changed: sentence('Settings from the backup:', taken),
+    dropped: sentence('Settings that stay as they are here:', kept),
   };
 }
 

@@ -1,6 +1,6 @@
 import { dateAt } from '../dates';
 import type { PickedFile, Platform } from '../ports';
-import { CUT_OFF, EMPTY, FOREIGN, MOST_BYTES, Refusal, TOO_LARGE, type Backup } from './backup';
+import { EMPTY, FOREIGN, MOST_BYTES, Refusal, TOO_LARGE, type Backup } from './backup';
 import { FORMAT, readOwn } from './format';
 import { isBlackyHawky, readBlackyHawky } from './peers/blackyHawky';
 import { isFossify, readFossify } from './peers/fossify';
@@ -46,7 +46,7 @@ function parseJson(bytes: Uint8Array): Record<string, unknown> {
   try {
     return JSON.parse(text) as Record<string, unknown>;
   } catch {
-    throw new Refusal(CUT_OFF);
+    throw new Refusal('This file is cut off or damaged: it is not valid JSON');
   }
 }
 

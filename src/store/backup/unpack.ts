@@ -2,15 +2,15 @@ import { Unzip, UnzipInflate, unzipSync } from 'fflate';
 
 import { CUT_OFF, MOST_BYTES, Refusal, TOO_LARGE } from './backup';
 
-/** Deflate grows 1,032 times at most, so one step overshoots the limit by no more than 8.5 MB. */
-const STEP = 8192;
+/** Deflate grows 1,032 times at most, so one step overshoots a declared size by no more than 4.2 MB. */
+const STEP = 4096;
+
+const OVERRUN = 'This archive is damaged or too large: it unpacks to more than it declares, and the limit is 20 MB';
 
 /** The files of a ZIP archive, by name. */
 export function unpack(archive: Uint8Array): Map<string, Uint8Array> {
   try {
-    const sizes = declaredSizes(archive);
-    const chunks = inflate(archive);
-    return new Map([...sizes].map(([name, size]) => [name, join(chunks.get(name) ?? [], size)]));
+    return inflate(archive, declaredSizes(archive));
   } catch (error) {
     throw error instanceof Refusal ? error : new Refusal(CUT_OFF);
   }
@@ -31,18 +31,20 @@ function declaredSizes(archive: Uint8Array): Map<string, number> {
   return sizes;
 }
 
-/** The declared sizes may be false, so this counts what really comes out. */
-function inflate(archive: Uint8Array): Map<string, Uint8Array[]> {
-  const files = new Map<string, Uint8Array[]>();
-  let total = 0;
+/** Goes in steps and holds each file to its declared size. `unzipSync` would run on through gigabytes of a false one. */
+function inflate(archive: Uint8Array, sizes: Map<string, number>): Map<string, Uint8Array> {
+  const files = new Map<string, Uint8Array>();
   const stream = new Unzip((file) => {
-    const chunks: Uint8Array[] = [];
-    files.set(file.name, chunks);
-    file.ondata = (error, chunk) => {
+    const size = sizes.get(file.name);
+    if (size === undefined || files.has(file.name)) throw new Refusal(CUT_OFF);
+    const bytes = new Uint8Array(size);
+    let filled = 0;
+    file.ondata = (error, chunk, final) => {
       if (error) throw error;
-      total += chunk.length;
-      if (total > MOST_BYTES) throw new Refusal(TOO_LARGE);
-      chunks.push(chunk);
+      if (filled + chunk.length > size) throw new Refusal(OVERRUN);
+      bytes.set(chunk, filled);
+      filled += chunk.length;
+      if (final && filled === size) files.set(file.name, bytes);
     };
     file.start();
   });
@@ -50,16 +52,6 @@ function inflate(archive: Uint8Array): Map<string, Uint8Array[]> {
   for (let at = 0; at < archive.length; at += STEP) {
     stream.push(archive.subarray(at, at + STEP), at + STEP >= archive.length);
   }
+  if (files.size < sizes.size) throw new Refusal(CUT_OFF);
   return files;
-}
-
-function join(chunks: Uint8Array[], size: number): Uint8Array {
-  const bytes = new Uint8Array(size);
-  let at = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, at);
-    at += chunk.length;
-  }
-  if (at !== size) throw new Refusal(CUT_OFF);
-  return bytes;
 }

@@ -57,7 +57,7 @@ export function readBlackyHawky(json: Record<string, unknown>, today: IsoDate): 
     dropped: [
       ...damaged,
       SOUNDS_DROPPED,
-      `Volumes, which are on another scale. These alarms ring at ${NEW_ALARM.volume}.`,
+      `Volumes, which are on another scale. Imported alarms ring at ${NEW_ALARM.volume}.`,
       'That app’s own settings, and its rules for an alarm that nobody answers.',
     ],
     pastDateMeansOnce: true,
@@ -68,7 +68,7 @@ function translate(entry: Entry, today: IsoDate): Translation {
   const { label, hour, minutes, enabled, vibrate, snoozeDuration, crescendoDuration, year } = entry;
   const alarm = new Translation({ name: label, hour, minute: minutes, enabled, vibrate });
   alarm.set({ days: daysIn(entry.daysOfWeek, MONDAY) });
-  if (year && alarm.fields.days.length === 0) alarm.setDate(year, (entry.month ?? NaN) + 1, entry.day ?? NaN);
+  if (year && alarm.fields.days.length === 0) alarm.ringOn(year, (entry.month ?? NaN) + 1, entry.day ?? NaN);
 
   if (snoozeDuration && snoozeDuration < 0) alarm.set({ snoozeLimit: 0 });
   else alarm.setNumber('snoozeMinutes', snoozeDuration);

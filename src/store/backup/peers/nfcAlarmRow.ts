@@ -85,7 +85,7 @@ export function translateRow(row: Row, version: number): Translation {
   if ((snoozeLimit ?? -1) >= 0) alarm.setNumber('snoozeLimit', snoozeLimit);
 
   const lacking = LACKING.filter(([column]) => row[column]).map(([, words]) => words);
-  if (lacking.length > 0) alarm.changes.push(`It arrives without ${listed(lacking)}.`);
+  if (lacking.length > 0) alarm.changes.push(`It loses ${listed(lacking)}.`);
   return alarm;
 }
 
@@ -95,7 +95,7 @@ function translateSchedule(row: Row, alarm: Translation): void {
   alarm.set({ days: daysIn(row.days ?? 0, SUNDAY) });
   if (row.date) {
     const [year = NaN, month = NaN, day = NaN] = row.date.split('-').map(Number);
-    alarm.setDate(year, month, day);
+    alarm.ringOn(year, month, day);
   }
   const { days, date } = alarm.fields;
 

@@ -13,7 +13,7 @@ export const optionalNumber = z.nullish(z.number());
 export const optionalText = z.nullish(z.string());
 export const optionalFlag = z.nullish(z.boolean());
 
-export const SOUNDS_DROPPED = 'Sounds. These alarms play the default tone until you choose another.';
+export const SOUNDS_DROPPED = 'Sounds. Imported alarms play the default tone.';
 
 const seconds = (value: number): string => (value % 60 === 0 ? formatSpan(value * 1000) : `${value} s`);
 
@@ -64,7 +64,7 @@ export class Translation implements IncomingAlarm {
     this.changes.push(`${subject} becomes ${format(fitted)}, from ${format(Math.round(value * 100) / 100)}.`);
   }
 
-  setDate(year: number, month: number, day: number): void {
+  ringOn(year: number, month: number, day: number): void {
     const date: IsoDate = `${year}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`;
     if (z.iso.date().safeParse(date).success) this.set({ date, days: [] });
     else this.switchOff('Its date was not a real date.');
@@ -98,5 +98,8 @@ export function readEntries<Entry>(
     if (data) sound.push(data);
     else damaged.push(`Alarm ${index + 1} of the file, which is damaged: ${faultIn(schema, entry)}.`);
   });
+  if (sound.length === 0 && entries.length > 0) {
+    throw new Refusal(`No alarm in this backup can be read: ${faultIn(schema, entries[0])}`);
+  }
   return { sound, damaged };
 }
