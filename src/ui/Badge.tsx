@@ -35,5 +35,5 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
     borderRadius: radius.control,
   },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
 });

@@ -17,7 +17,7 @@ const WORDS: Record<Channel, { label: string; hint: string }> = {
   call: { label: 'Call', hint: 'Some phones play it faintly, through the earpiece' },
   music: { label: 'Music', hint: 'Unheard if it goes to headphones or a Bluetooth speaker' },
   notification: { label: 'Notification', hint: 'Muted by silent mode or Do Not Disturb; Alarm then takes over' },
-  ringtone: { label: 'Ringtone', hint: 'Muted whenever calls are; Alarm then takes over' },
+  ringtone: { label: 'Ringtone', hint: 'Muted whenever incoming calls are; Alarm then takes over' },
 };
 
 export function ChannelOption({ draft, onChange }: DraftProps): ReactNode {

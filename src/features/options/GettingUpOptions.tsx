@@ -20,7 +20,7 @@ export function GettingUpOptions({ draft, onChange, onRegister }: TagDraftProps)
       <Option
         icon={mdiAlarmSnooze}
         label="Snooze limit"
-        hint={draft.snoozeLimit === 0 ? 'It cannot be snoozed at all' : 'Snooze runs out each morning'}
+        hint={draft.snoozeLimit === 0 ? 'It cannot be snoozed at all' : 'Only so many each morning'}
         value={draft.snoozeLimit !== null}
         onChange={(on) => onChange({ snoozeLimit: on ? FIRST.snoozeLimit : null })}
       >
@@ -36,7 +36,7 @@ export function GettingUpOptions({ draft, onChange, onRegister }: TagDraftProps)
       <Option
         icon={mdiRepeat}
         label="Ring again"
-        hint={`If nobody answers, after the ${draft.snoozeMinutes} min of a snooze`}
+        hint={`If nobody answers, it waits one snooze (${draft.snoozeMinutes} min) and rings again`}
         value={draft.ringAgain > 0}
         onChange={(on) => onChange({ ringAgain: on ? FIRST.ringAgain : 0 })}
       >
@@ -52,7 +52,7 @@ export function GettingUpOptions({ draft, onChange, onRegister }: TagDraftProps)
       <Option
         icon={mdiEyeOutline}
         label="Stay-up check"
-        hint={`Asks for ${draft.nfcRequired ? 'the tag' : 'a tap'} after you dismiss it, and rings if you are back asleep`}
+        hint={`Asks for ${draft.nfcRequired ? 'the tag' : 'a tap'} a little later, and rings if you are back asleep`}
         value={draft.stayUpMinutes > 0}
         onChange={(on) => onChange({ stayUpMinutes: on ? FIRST.stayUpMinutes : 0 })}
       >

@@ -30,6 +30,7 @@ export function RouteOption({ draft, onChange, onRegister }: TagDraftProps): Rea
 
   let hint = `Scan 2 to ${LIMITS.route} tags, in order`;
   if (noNfc) hint = 'Needs a phone with NFC';
+  else if (tags.length === 0) hint = 'Register two tags, and scan both in order';
   else if (tags.length === 1) hint = 'Register a second tag, and scan both in order';
 
   return (

@@ -22,9 +22,10 @@ export function TagOption({ draft, onChange, wasRequired, onRegister }: Props): 
   const toggle = (nfcRequired: boolean): void =>
     nfcRequired && (tags.length === 0 || nfc === 'none') ? register() : onChange({ nfcRequired });
 
+  const labelOf = (id: string): string | undefined => tags.find((tag) => tag.id === id)?.label;
   let hint = 'Only a scan stops it';
   if (nfc === 'none') hint = 'This phone has no NFC';
-  else if (hasRoute(draft)) hint = `Follows the route of ${draft.tagRoute.length} tags below`;
+  else if (hasRoute(draft)) hint = `Route: ${draft.tagRoute.map(labelOf).join(', then ')}`;
 
   return (
     <Option icon={mdiNfcVariant} label="Require NFC to dismiss" hint={hint} value={draft.nfcRequired} onChange={toggle}>

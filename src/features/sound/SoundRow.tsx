@@ -1,4 +1,4 @@
-import { mdiPlay, mdiStop } from '@mdi/js';
+import { mdiPlayCircleOutline, mdiStopCircle } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,7 +22,7 @@ export function SoundRow({ choice, current, audition }: Props): ReactNode {
   const { colors } = useTheme();
   const playing = isSame(choice, audition.playing);
   return (
-    <View style={{ backgroundColor: colors.card }}>
+    <View style={playing && { backgroundColor: colors.well }}>
       <View style={styles.line}>
         <View style={styles.choice}>
           <RadioRow
@@ -33,11 +33,10 @@ export function SoundRow({ choice, current, audition }: Props): ReactNode {
           />
         </View>
         <IconButton
-          icon={playing ? mdiStop : mdiPlay}
-          ink={playing ? 'onAccent' : 'text'}
+          icon={playing ? mdiStopCircle : mdiPlayCircleOutline}
+          ink={playing ? 'accentText' : 'muted'}
           label={`${playing ? 'Stop' : 'Preview'} ${choice.title}`}
           onPress={() => audition.togglePreview(choice)}
-          style={{ backgroundColor: playing ? colors.accent : colors.well }}
         />
       </View>
       {isSame(choice, audition.unplayable) && (

@@ -1,4 +1,4 @@
-import { mdiAlertOutline, mdiCheck, mdiNfcVariant } from '@mdi/js';
+import { mdiAlertOutline, mdiCheckBold, mdiNfcVariant } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -44,7 +44,7 @@ export function ReadPrompt({ reading }: { reading: Reading | null }): ReactNode 
 const LOOKS = {
   next: { fill: 'accentSoft', color: 'accentText', path: mdiNfcVariant },
   later: { fill: 'card', color: 'outline', path: mdiNfcVariant },
-  done: { fill: 'accent', color: 'onAccent', path: mdiCheck },
+  done: { fill: 'card', color: 'accentText', path: mdiCheckBold },
   refused: { fill: 'dangerSoft', color: 'danger', path: mdiAlertOutline },
 } as const;
 
