@@ -11,11 +11,7 @@ export function FaultBanner(): ReactNode {
   if (fault === null) return null;
   return (
     <View style={styles.column}>
-      <Banner
-        tone="danger"
-        message="Your last change is not saved or armed yet"
-        detail={`Keep the app open while it tries again. The cause: ${fault}`}
-      />
+      <Banner tone="danger" message="Not saved or armed yet" detail={`Trying again: ${fault}`} />
     </View>
   );
 }

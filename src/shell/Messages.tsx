@@ -1,5 +1,5 @@
 import { useContext, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { selectAlarm, selectPendingIds } from '@/store/alarms/selectors';
@@ -15,11 +15,16 @@ import { ToastContext } from './ToastProvider';
 /** `top` is for whatever has its main button at the bottom: a sheet, a dialog or the ringing screen. */
 export type Place = 'top' | 'bottom' | 'aboveTabs' | 'besideFab';
 
+/** In less height than this, a toast at the bottom of the list would lie on an open card's minutes. */
+const ROOMY = 804;
+
 /** The toast, and an Undo for each pending deletion. The oldest Undo is lowest, so that a new one moves nothing. */
 export function Messages({ place, undo = true }: { place: Place; undo?: boolean }): ReactNode {
   const toast = useContext(ToastContext);
   const pendingIds = useAppSelector(selectPendingIds);
   const { top, bottom } = useSafeAreaInsets();
+  const short = useWindowDimensions().height - top - bottom < ROOMY;
+  const cornered = place === 'besideFab' && short;
   const edge = {
     top: { paddingTop: top + space.sm },
     bottom: [styles.rising, { paddingBottom: bottom + space.sm }],
@@ -29,7 +34,11 @@ export function Messages({ place, undo = true }: { place: Place; undo?: boolean 
   return (
     <Floating style={[styles.stack, edge]}>
       {undo && pendingIds.map((id) => <Undo key={id} alarmId={id} />)}
-      {toast && <Snackbar message={toast.text} />}
+      {toast && (
+        <View style={[styles.toast, cornered && [styles.corner, { top: top + space.sm }]]}>
+          <Snackbar message={toast.text} />
+        </View>
+      )}
     </Floating>
   );
 }
@@ -45,6 +54,8 @@ function Undo({ alarmId }: { alarmId: string }): ReactNode {
 
 const styles = StyleSheet.create({
   stack: { gap: space.sm, padding: space.sm },
+  toast: { pointerEvents: 'none' },
+  corner: { position: 'absolute', start: space.sm, end: space.sm, alignItems: 'flex-end' },
   rising: { flexDirection: 'column-reverse' },
   besideFab: { paddingBottom: space.lg + (size.fab - size.target) / 2, paddingEnd: space.lg + size.fab + space.sm },
 });

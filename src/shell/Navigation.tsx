@@ -12,9 +12,9 @@ import { useAppDispatch, usePlatform } from '@/store/hooks';
 import { handleRequest } from '@/store/requests';
 import { useTheme } from '@/ui/ThemeProvider';
 
+import { linking } from './history';
 import { Later } from './Later';
 import { Page } from './Page';
-import { useIsRinging } from './RingingLayer';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 
@@ -38,6 +38,7 @@ export function Navigation(): ReactNode {
   return (
     <NavigationContainer
       ref={navigator}
+      linking={linking}
       onReady={() => setReady(true)}
       documentTitle={{ enabled: false }}
       theme={{ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colors.ground } }}
@@ -53,12 +54,16 @@ export function Navigation(): ReactNode {
         </Stack.Screen>
         <Stack.Screen name="RegisterTag" layout={page} listeners={{ beforeRemove: () => answerTag.current(null) }}>
           {({ navigation }) => (
-            <RegisterTag
-              onDone={(tagId) => {
-                answerTag.current(tagId);
-                navigation.popToTop();
-              }}
-            />
+            <Later>
+              {({ RegisterTagScreen }) => (
+                <RegisterTagScreen
+                  onDone={(tagId) => {
+                    answerTag.current(tagId);
+                    navigation.popToTop();
+                  }}
+                />
+              )}
+            </Later>
           )}
         </Stack.Screen>
         <Stack.Screen name="Appearance" layout={page}>
@@ -72,11 +77,6 @@ export function Navigation(): ReactNode {
       <Later quiet>{() => null}</Later>
     </NavigationContainer>
   );
-}
-
-/** It takes every scan for itself, so it is gone for as long as an alarm rings. */
-function RegisterTag({ onDone }: { onDone: (tagId: string | null) => void }): ReactNode {
-  return !useIsRinging() && <Later>{({ RegisterTagScreen }) => <RegisterTagScreen onDone={onDone} />}</Later>;
 }
 
 /** Carries out what other apps ask for, and shows the list. */

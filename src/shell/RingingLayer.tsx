@@ -6,9 +6,9 @@ import { useAppSelector } from '@/store/hooks';
 import { selectOnScreen } from '@/store/ringing/selectors';
 import { palettes } from '@/ui/palette';
 import { ThemeProvider } from '@/ui/ThemeProvider';
+import { useBack } from '@/ui/useBack';
 
 import { Messages } from './Messages';
-import { useSwallowBack } from './useSwallowBack';
 
 export function useIsRinging(): boolean {
   return useAppSelector((state) => selectOnScreen(state) !== undefined);
@@ -18,7 +18,8 @@ export function useIsRinging(): boolean {
 export function RingingLayer(): ReactNode {
   const ringing = useIsRinging();
   useEffect(() => Keyboard.dismiss(), []);
-  useSwallowBack();
+  // Back would close screens that cannot be seen, and then the app.
+  useBack(() => {});
   return (
     <ThemeProvider scheme="night">
       <View style={styles.layer}>

@@ -7,6 +7,7 @@ import { AlarmsScreen } from '@/features/alarms/AlarmsScreen';
 import { TabBar } from '@/ui/TabBar';
 
 import { FaultBanner } from './FaultBanner';
+import { tabBackBehavior } from './history';
 import { Later } from './Later';
 import { Page } from './Page';
 import type { StackRoutes, TabRoutes } from './routes';
@@ -28,6 +29,7 @@ export function Tabs({ onRegisterTag }: Props): ReactNode {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
+      backBehavior={tabBackBehavior}
       tabBar={bar}
       screenLayout={({ route, children }) => (
         <Page messages={route.name === 'Alarms' ? 'besideFab' : 'aboveTabs'}>{children}</Page>

@@ -8,9 +8,10 @@ const SHOWN_MS = { plain: 3000, warning: 6000 };
 
 export const ToastContext = createContext<Message | null>(null);
 
-/** The ringing screen answers scans itself, and has no room for news of other alarms. */
+/** The ringing screen answers scans itself, and has no room for news of other alarms. A fault outdates good news. */
 function selectIsMuted(state: RootState): boolean {
   const { latest } = state.messages;
+  if (state.session.fault !== null && latest?.tone === 'plain') return true;
   return !!selectOnScreen(state) && (latest?.tone === 'plain' || latest?.text === state.status?.feedback?.text);
 }
 

@@ -24,7 +24,7 @@ export function Snackbar({ message, action }: Props): ReactNode {
       aria-live="polite"
       style={[styles.bar, !action && styles.toast, { backgroundColor: colors.inverse, transform: [{ translateY }] }]}
     >
-      <Text variant="label" color="onInverse" style={styles.message}>
+      <Text variant="label" color="onInverse" style={[styles.message, !!action && styles.beforeAction]}>
         {message}
       </Text>
       {action && <Button variant="text" ink="accentOnInverse" {...action} />}
@@ -43,11 +43,11 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     boxShadow: '0 4px 12px rgba(0, 0, 0, 0.25)',
   },
-  toast: { pointerEvents: 'none' },
+  toast: { pointerEvents: 'none', maxWidth: '100%' },
+  beforeAction: { flexBasis: textWidth(112) },
   message: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: textWidth(112),
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },

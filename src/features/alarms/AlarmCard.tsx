@@ -34,7 +34,7 @@ export const AlarmCard = memo(function AlarmCard({ id, open, actions }: Props): 
   const remove = (): void => actions.remove(id);
 
   return (
-    <View style={styles.place}>
+    <View testID="alarm-card" style={styles.place}>
       <Swipe onCopy={copy} onDelete={remove}>
         <Card role="group" aria-label={title}>
           <CardFace

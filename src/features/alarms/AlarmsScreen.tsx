@@ -31,7 +31,7 @@ const keyOf = (id: string): string => id;
 export function AlarmsScreen({ requestedId, ...detours }: Props): ReactNode {
   const ids = useAppSelector(selectAlarmIds);
   const onlyWhileOpen = useAppSelector((state) => state.phone.lacks.includes('ringsWhenClosed'));
-  const { listRef, openId, toggle, reveal, onHeaderLayout } = useOpenCard(requestedId);
+  const { listRef, openId, toggle, reveal, unpin, onListLayout, onHeaderLayout } = useOpenCard(requestedId);
   const actions = useListActions({ ...detours, toggle, reveal });
 
   const renderItem = useCallback(
@@ -59,6 +59,8 @@ export function AlarmsScreen({ requestedId, ...detours }: Props): ReactNode {
             renderItem={renderItem}
             ListHeaderComponent={header}
             maintainVisibleContentPosition={NO_ANCHOR}
+            onCommitLayoutEffect={onListLayout}
+            onScrollBeginDrag={unpin}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.list}
           />

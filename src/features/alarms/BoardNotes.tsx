@@ -16,7 +16,8 @@ import { useWhen } from './useWhen';
 
 export const ONLY_WHILE_OPEN = 'Rings only while this tab is open';
 
-function selectCanScanEarly({ status, session, phone }: RootState): boolean {
+function selectCanScanEarly({ status, session, phone, settings }: RootState): boolean {
+  if (!settings.noticeBefore) return false;
   if (!status?.upcoming?.needsTag || status.occurrences.length > 0 || phone.nfc !== 'on') return false;
   return status.upcoming.at - session.now <= LEAD;
 }

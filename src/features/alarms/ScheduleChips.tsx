@@ -1,4 +1,3 @@
-import { mdiCalendarBlankOutline, mdiPause, mdiSkipNextOutline } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,6 +12,7 @@ import { askEngine, skipNext } from '@/store/ringing/thunks';
 import { Chip } from '@/ui/Chip';
 import { DateSheet } from '@/ui/DateSheet';
 import { DAY_SETS } from '@/ui/dayNames';
+import { textWidth } from '@/ui/fonts';
 
 import { useWhen } from './useWhen';
 
@@ -53,27 +53,14 @@ export function ScheduleChips({ alarm, onEdit }: Props): ReactNode {
       </View>
       <View style={styles.row}>
         <Chip
-          icon={mdiSkipNextOutline}
           label="Skip next"
           selected={skipped}
           disabled={!alarm.enabled}
           onPress={() => void toggleSkip()}
           style={styles.chip}
         />
-        <Chip
-          icon={mdiPause}
-          label="Pause"
-          selected={pausedUntil !== null}
-          onPress={() => setSheet('pause')}
-          style={styles.chip}
-        />
-        <Chip
-          icon={mdiCalendarBlankOutline}
-          label="Date"
-          selected={alarm.date !== null}
-          onPress={() => setSheet('date')}
-          style={styles.chip}
-        />
+        <Chip label="Pause" selected={pausedUntil !== null} onPress={() => setSheet('pause')} style={styles.chip} />
+        <Chip label="On a date" selected={alarm.date !== null} onPress={() => setSheet('date')} style={styles.chip} />
       </View>
       {sheet === 'date' && (
         <DateSheet
@@ -105,5 +92,5 @@ export function ScheduleChips({ alarm, onEdit }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap' },
-  chip: { flexGrow: 1 },
+  chip: { flexGrow: 1, flexBasis: textWidth(96) },
 });

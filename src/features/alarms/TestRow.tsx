@@ -1,10 +1,11 @@
 import { mdiBellRingOutline } from '@mdi/js';
-import { useEffect, useReducer, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { TEST_DELAY } from '@/engine/actions';
 import type { OccurrenceView } from '@/engine/status';
 import { SECOND } from '@/engine/time';
 import { useAppDispatch, useAppSelector, usePlatform } from '@/store/hooks';
+import type { Stop } from '@/store/ports';
 import { selectOccurrences } from '@/store/ringing/selectors';
 import { askEngine } from '@/store/ringing/thunks';
 import { Button } from '@/ui/Button';
@@ -17,7 +18,7 @@ export function TestRow({ alarmId, onStart }: { alarmId: string; onStart?: () =>
   const test = useAppSelector((state) =>
     selectOccurrences(state).find((each) => each.test && each.alarmId === alarmId),
   );
-  if (test) return <Countdown test={test} />;
+  if (test) return <Countdown key={test.id} test={test} />;
   const hint = `Rings in ${TEST_DELAY / SECOND} s, and is not counted`;
   return onStart && <Row icon={mdiBellRingOutline} label="Test this alarm" hint={hint} onPress={onStart} />;
 }
@@ -27,12 +28,21 @@ function Countdown({ test }: { test: OccurrenceView }): ReactNode {
   const { clock } = usePlatform();
   const { timeOf } = useWhen();
   const canLock = useAppSelector((state) => !state.phone.lacks.includes('ringsWhenClosed'));
-  const [ticks, tick] = useReducer((count: number) => count + 1, 0);
+  const [now, setNow] = useState(() => clock.now());
   const counting = test.phase === 'waiting';
-  useEffect(() => (counting ? clock.after(SECOND, tick) : undefined), [clock, counting, ticks]);
+  useEffect(() => {
+    if (!counting) return;
+    const wait = (): Stop =>
+      clock.after(SECOND, () => {
+        stop = wait();
+        setNow(clock.now());
+      });
+    let stop = wait();
+    return () => stop();
+  }, [clock, counting]);
 
   let label = 'Test under way';
-  if (counting) label = `Test rings in ${Math.max(1, Math.round((test.until - clock.now()) / SECOND))} s`;
+  if (counting) label = `Test rings in ${Math.max(1, Math.round((test.until - now) / SECOND))} s`;
   if (test.phase === 'snoozed') label = `Test snoozed until ${timeOf(test.until)}`;
   const cancel = (): void => void dispatch(askEngine({ type: 'dismiss', occurrenceId: test.id }));
   return (

@@ -1,30 +1,46 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import { Platform, type LayoutChangeEvent } from 'react-native';
 
 import { space } from '@/ui/tokens';
 
+import { keepReadingOrder } from './readingOrder';
+
+type List = FlashListRef<string>;
+
 interface OpenCard {
-  listRef: RefObject<FlashListRef<string> | null>;
+  listRef: RefObject<List | null>;
   openId: string | null;
   /** Opens or closes a card where it stands. */
   toggle: (id: string) => void;
   /** Opens a card at the top of the screen. */
   reveal: (id: string) => void;
+  /** Leaves the scrolling to the finger. */
+  unpin: () => void;
+  onListLayout: () => void;
   onHeaderLayout: (event: LayoutChangeEvent) => void;
 }
 
-interface Opened {
+/** The card last opened or closed, and how far below the top of the screen to hold it. */
+interface Pin {
   id: string;
-  /** How far below the top of the screen to put it. Without one the list is left alone. */
-  top?: number;
+  top: number;
+  open: boolean;
 }
+
+/** The list guesses the heights of cards that it has not drawn. A pin lasts until it has been still for this long. */
+const SETTLE_MS = 150;
 
 /** Which card is open, and the scrolling that keeps it from moving under the finger. */
 export function useOpenCard(requestedId: string | undefined): OpenCard {
-  const listRef = useRef<FlashListRef<string>>(null);
-  const [opened, setOpened] = useState<Opened | null>(null);
-  const reveal = useCallback((id: string) => setOpened({ id, top: space.sm }), []);
+  const listRef = useRef<List>(null);
+  const [last, setLast] = useState<Pin | null>(null);
+  const reveal = useCallback((id: string) => setLast({ id, top: space.sm, open: true }), []);
+  const toggle = useCallback((id: string) => {
+    // A card that closes above it would otherwise pull it up by a screen's height.
+    const top = (placeOf(listRef.current, id) ?? 0) - offsetOf(listRef.current);
+    setLast((before) => ({ id, top, open: !(before?.open && before.id === id) }));
+  }, []);
 
   const [answeredId, setAnsweredId] = useState<string>();
   if (requestedId !== answeredId) {
@@ -32,33 +48,46 @@ export function useOpenCard(requestedId: string | undefined): OpenCard {
     if (requestedId) reveal(requestedId);
   }
 
-  const toggle = useCallback((id: string) => {
-    const top = topOf(listRef.current, id);
-    // A card that closes above it would otherwise pull it up by a screen's height.
-    setOpened((before) => (before?.id === id ? null : { id, top: before ? top : undefined }));
-  }, []);
-
-  useEffect(() => {
-    if (opened?.top === undefined) return;
-    const { id, top } = opened;
-    // The list measures a new or resized card within the frame.
-    const frame = requestAnimationFrame(() => listRef.current?.scrollToItem({ item: id, viewOffset: -top }));
-    return () => cancelAnimationFrame(frame);
-  }, [opened]);
+  const pin = useRef<Pin | null>(null);
+  const settling = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const unpin = useCallback(() => void (pin.current = null), []);
+  const onListLayout = useCallback(() => {
+    keepReadingOrder(listRef.current?.getScrollableNode());
+    if (!pin.current) return;
+    hold(listRef.current, pin.current);
+    // On Android the scroll view has its new height only from the next frame.
+    requestAnimationFrame(() => hold(listRef.current, pin.current));
+    clearTimeout(settling.current);
+    settling.current = setTimeout(unpin, SETTLE_MS);
+  }, [unpin]);
+  useLayoutEffect(() => {
+    pin.current = last;
+    onListLayout();
+  }, [last, onListLayout]);
 
   const headerHeight = useRef(0);
   const onHeaderLayout = useCallback(({ nativeEvent: { layout } }: LayoutChangeEvent) => {
     const growth = layout.height - headerHeight.current;
     headerHeight.current = layout.height;
-    const offset = listRef.current?.getAbsoluteLastScrollOffset() ?? 0;
+    const offset = offsetOf(listRef.current);
     // An edit can bring a warning into the header. Browsers make up for that themselves.
     if (offset > 0 && Platform.OS !== 'web') listRef.current?.scrollToOffset({ offset: offset + growth });
   }, []);
 
-  return { listRef, openId: opened?.id ?? null, toggle, reveal, onHeaderLayout };
+  return { listRef, openId: last?.open ? last.id : null, toggle, reveal, unpin, onListLayout, onHeaderLayout };
 }
 
-function topOf(list: FlashListRef<string> | null, id: string): number | undefined {
-  const layout = list?.getLayout(list.props.data?.indexOf(id) ?? 0);
-  return list && layout ? layout.y + list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset() : undefined;
+function hold(list: List | null, pin: Pin | null): void {
+  const place = pin && placeOf(list, pin.id);
+  if (pin && place !== null) list?.scrollToOffset({ offset: place - pin.top });
+}
+
+function offsetOf(list: List | null): number {
+  return list?.getAbsoluteLastScrollOffset() ?? 0;
+}
+
+/** How far down the list a card starts. */
+function placeOf(list: List | null, id: string): number | null {
+  const layout = list?.getLayout(list.props.data?.indexOf(id) ?? -1);
+  return list && layout ? layout.y + list.getFirstItemOffset() : null;
 }
