@@ -1,4 +1,4 @@
-import { createStore, get, keys, setMany } from 'idb-keyval';
+import { createStore, get, keys, set } from 'idb-keyval';
 
 import type { Sound } from '@/engine/plan';
 import type { MusicItem, MusicKind } from '@/store/ports';
@@ -53,15 +53,22 @@ export class Library {
           : 'This browser cannot play that file',
       );
     }
-    await setMany(
-      music.map((file) => [refOf(file), file]),
-      this.copies,
-    ).catch((cause: unknown) => {
-      throw new Error('This browser has no room to keep that music', { cause });
-    });
-    this.catalogue = null;
+    await this.keep(music);
     const ref = kind === 'folder' ? first.webkitRelativePath.split('/')[0] : refOf(first);
     return (await this.items(kind)).find((item) => item.ref === ref) ?? null;
+  }
+
+  /** Bytes, not the file itself: a private window stores a file as a path, which breaks when the original moves. */
+  private async keep(files: File[]): Promise<void> {
+    try {
+      for (const file of files) {
+        await set(refOf(file), new Blob([await file.arrayBuffer()], { type: file.type }), this.copies);
+      }
+    } catch (cause) {
+      throw new Error('This browser could not keep a copy of that music. It may be out of room', { cause });
+    } finally {
+      this.catalogue = null;
+    }
   }
 
   read(ref: string): Promise<Blob | undefined> {
