@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SECOND, type Instant } from '@/engine/time';
+import type { Instant } from '@/engine/time';
 import { snoozeLabel } from '@/engine/words';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/ThemeProvider';
@@ -9,7 +9,7 @@ import { radius, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 
 import type { LayoutProps } from './layout';
-import { useNow } from './useNow';
+import { useSecondsUntil } from './useNow';
 import { snoozesLeftText } from './words';
 
 /** Snooze; or in its place, why there is none, or a stay-up check's countdown. */
@@ -51,7 +51,7 @@ export function BottomBar({ occurrence, disabled, onAction }: LayoutProps): Reac
 }
 
 function Countdown({ until }: { until: Instant }): ReactNode {
-  const seconds = Math.max(0, Math.floor((until - useNow(SECOND)) / SECOND));
+  const seconds = useSecondsUntil(until);
   return (
     <Text role="timer" variant="display" color="warning" center>
       {`Rings in ${seconds} s`}

@@ -1,20 +1,20 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { MINUTE } from '@/engine/time';
 import { dateAt } from '@/store/dates';
 import { usePlatform } from '@/store/hooks';
-import { Button } from '@/ui/Button';
 import { longDate } from '@/ui/dayNames';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/ThemeProvider';
-import { radius, size, space } from '@/ui/tokens';
+import { radius, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 
 import { BottomBar } from './BottomBar';
 import type { LayoutProps } from './layout';
 import { QuietWalk } from './QuietWalk';
-import { RingClock } from './RingClock';
+import { RingButton } from './RingButton';
+import { LEAST_CLOCK, RingClock } from './RingClock';
 import { RingEnding } from './RingEnding';
 import { RingTitle } from './RingTitle';
 import { TagPrompt } from './TagPrompt';
@@ -28,18 +28,16 @@ export function ButtonLayout(props: LayoutProps): ReactNode {
   const compact = height < ROOMY;
   return (
     <>
-      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-        <View style={styles.group}>
-          {!compact && <Today />}
-          <RingClock size={Math.min((width - 2 * space.lg) / 2.9, 144, Math.max(88, height / 6))} />
-          <RingTitle occurrence={occurrence} />
-        </View>
-        <View style={styles.group}>
-          {occurrence.route.length > 0 && <TagPrompt occurrence={occurrence} compact={compact} />}
-          {occurrence.actions.includes('dismiss') && <Dismiss {...props} />}
-          <RingEnding occurrence={occurrence} />
-          <QuietWalk {...props} />
-        </View>
+      <ScrollView tabIndex={0} style={styles.heading} contentContainerStyle={styles.group}>
+        {!compact && <Today />}
+        <RingClock size={Math.min((width - 2 * space.lg) / 2.9, 144, Math.max(LEAST_CLOCK, height / 6))} />
+        <RingTitle occurrence={occurrence} />
+      </ScrollView>
+      <ScrollView tabIndex={0} style={styles.controls} contentContainerStyle={styles.group}>
+        {occurrence.route.length > 0 && <TagPrompt occurrence={occurrence} compact={compact} />}
+        {occurrence.actions.includes('dismiss') && <Dismiss {...props} />}
+        <RingEnding occurrence={occurrence} />
+        <QuietWalk {...props} />
       </ScrollView>
       <BottomBar {...props} />
     </>
@@ -60,7 +58,7 @@ function Dismiss({ occurrence, disabled, onAction }: LayoutProps): ReactNode {
   const label = occurrence.phase === 'checking' ? 'I am up' : 'Dismiss';
   const control = { label, disabled, onPress: () => onAction('dismiss') };
   // A test of a tag alarm takes either, and the tag leads.
-  if (occurrence.route.length > 0) return <Button variant="tonal" {...control} style={styles.button} />;
+  if (occurrence.route.length > 0) return <RingButton tonal {...control} />;
   return (
     <Touchable {...control} ink="onAccent" style={[styles.disc, { backgroundColor: colors.accent }]}>
       <Text variant="headline" maxScale={1.4} color="onAccent" center>
@@ -71,8 +69,9 @@ function Dismiss({ occurrence, disabled, onAction }: LayoutProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'space-around', gap: space.md, paddingBottom: space.lg },
-  group: { alignItems: 'center', gap: space.md },
+  // When room runs out, the heading scrolls first, down to its digits. The way to end the ring stays in sight.
+  heading: { flexShrink: 1000, minHeight: 108 },
+  controls: { marginTop: space.md, marginBottom: space.lg },
+  group: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.md },
   disc: { width: 136, height: 136, borderRadius: radius.round },
-  button: { minHeight: size.row, paddingHorizontal: space.xxl },
 });

@@ -1,43 +1,28 @@
-import { mdiVolumeLow } from '@mdi/js';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { SECOND, type Instant } from '@/engine/time';
-import { Button } from '@/ui/Button';
+import type { Instant } from '@/engine/time';
 import { Text } from '@/ui/Text';
-import { size, space } from '@/ui/tokens';
 
 import type { LayoutProps } from './layout';
-import { useNow } from './useNow';
+import { RingButton, ringButtonShape } from './RingButton';
+import { useSecondsUntil } from './useNow';
 
 /** Once used, the button leaves a line of its own height, so that no other control slides under the finger. */
 export function QuietWalk({ occurrence, disabled, onAction }: LayoutProps): ReactNode {
   if (occurrence.actions.includes('quiet')) {
-    return (
-      <Button
-        variant="tonal"
-        icon={mdiVolumeLow}
-        label="Quiet while I walk"
-        disabled={disabled}
-        onPress={() => onAction('quiet')}
-        style={styles.place}
-      />
-    );
+    return <RingButton tonal label="Quiet while I walk" disabled={disabled} onPress={() => onAction('quiet')} />;
   }
   return occurrence.phase === 'ringing' && occurrence.quietUntil !== null && <Used until={occurrence.quietUntil} />;
 }
 
 function Used({ until }: { until: Instant }): ReactNode {
-  const seconds = Math.floor((until - useNow(SECOND)) / SECOND);
+  const seconds = useSecondsUntil(until);
   return (
-    <View style={styles.place}>
-      <Text variant="cell" color="muted" center>
+    <View style={ringButtonShape}>
+      <Text variant="headline" maxScale={1.4} color="muted" center>
         {seconds > 0 ? `Quiet for ${seconds} s` : 'The quiet is over'}
       </Text>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  place: { alignSelf: 'center', justifyContent: 'center', minHeight: size.row, paddingHorizontal: space.xl },
-});

@@ -6,6 +6,9 @@ import { FlapClock } from '@/ui/FlapClock';
 
 import { useNow } from './useNow';
 
+/** The smallest digits that a sleeper can be asked to read. */
+export const LEAST_CLOCK = 88;
+
 export function RingClock({ size, stacked }: { size: number; stacked?: boolean }): ReactNode {
   const { clock } = usePlatform();
   const hour24 = useAppSelector((state) => state.phone.hour24);

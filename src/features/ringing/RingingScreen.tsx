@@ -36,9 +36,9 @@ function Ring({ occurrence }: { occurrence: OccurrenceView }): ReactNode {
   const Layout = swipes && occurrence.phase === 'ringing' ? SwipeLayout : ButtonLayout;
   return (
     <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
-      {/* The key drops a press, a drag or a wrong tag that was meant for what came before. */}
+      {/* The key drops a press, a drag or a wrong tag that was meant for what came before, and fits it afresh. */}
       <Layout
-        key={`${occurrence.id} ${occurrence.phase}`}
+        key={`${occurrence.id} ${occurrence.phase} ${swipes && room.height}`}
         occurrence={occurrence}
         width={room.width}
         height={room.height}

@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import type { OccurrenceView } from '@/engine/status';
 import { useAppSelector, usePlatform } from '@/store/hooks';
 import type { Fix, PhoneState } from '@/store/ports';
-import { Button } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/ThemeProvider';
-import { radius, size, space } from '@/ui/tokens';
+import { radius, space } from '@/ui/tokens';
 
+import { RingButton } from './RingButton';
 import { RouteProgress } from './RouteProgress';
 import { useIsFresh } from './useIsFresh';
 import { tagInstruction } from './words';
@@ -54,9 +54,7 @@ export function TagPrompt({ occurrence, compact }: Props): ReactNode {
         </Text>
       </View>
       {phase === 'ringing' && route.length > 1 && <RouteProgress steps={route.length} done={scanned} />}
-      {obstacle && (
-        <Button label={obstacle.label} onPress={() => platform.phone.fix(obstacle.fix)} style={styles.button} />
-      )}
+      {obstacle && <RingButton label={obstacle.label} onPress={() => platform.phone.fix(obstacle.fix)} />}
     </View>
   );
 }
@@ -74,5 +72,4 @@ const styles = StyleSheet.create({
   words: { alignSelf: 'stretch' },
   // One line of `display`, so that a wrong tag moves nothing.
   headline: { minHeight: 38 },
-  button: { minHeight: size.row, paddingHorizontal: space.xxl },
 });

@@ -1,6 +1,6 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
-import type { Instant } from '@/engine/time';
+import { SECOND, type Instant } from '@/engine/time';
 import { usePlatform } from '@/store/hooks';
 import type { Stop } from '@/store/ports';
 
@@ -20,4 +20,8 @@ export function useNow(step: number): Instant {
     [clock, step],
   );
   return useSyncExternalStore(subscribe, () => Math.floor(clock.now() / step) * step);
+}
+
+export function useSecondsUntil(instant: Instant): number {
+  return Math.max(0, Math.floor((instant - useNow(SECOND)) / SECOND));
 }

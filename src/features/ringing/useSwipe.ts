@@ -11,8 +11,6 @@ interface Options {
   enabled: boolean;
   /** How far the finger has to go. */
   travel: number;
-  /** Whether the area reaches the top of the screen. It always reaches the bottom. */
-  atTop: boolean;
   onUp?: () => void;
   onDown?: () => void;
 }
@@ -23,14 +21,14 @@ interface Swipe {
 }
 
 /** A vertical drag that acts when it is let go far enough away. A short flick, however fast, only springs back. */
-export function useSwipe({ enabled, travel, atTop, onUp, onDown }: Options): Swipe {
+export function useSwipe({ enabled, travel, onUp, onDown }: Options): Swipe {
   const [translateY] = useState(() => new Animated.Value(0));
   const actionFor = (distance: number): Options['onUp'] => (distance < 0 ? onUp : onDown);
   const gesture = usePanGesture({
     enabled,
     runOnJS: true,
     maxPointers: 1,
-    hitSlop: { top: atTop ? -EDGE : 0, bottom: -EDGE },
+    hitSlop: { top: -EDGE, bottom: -EDGE },
     onUpdate: ({ translationY }) => translateY.setValue(translationY * (actionFor(translationY) ? 1 : RESISTANCE)),
     onDeactivate: ({ translationY, canceled }) => {
       if (!canceled && Math.abs(translationY) >= travel) actionFor(translationY)?.();

@@ -18,7 +18,7 @@ export function endingText({ phase, hushed, guarded, retriesLeft }: OccurrenceVi
   if (phase === 'checking') return null;
   if (hushed) return 'Rings in full when your call ends';
   if (retriesLeft === 0) return guarded ? `Stops by itself at ${time}` : null;
-  return `Pauses at ${time}, then rings again ${retriesLeft === 1 ? 'once more' : `up to ${retriesLeft} times`}`;
+  return `Stops at ${time}, then rings ${retriesLeft === 1 ? 'once more' : `${retriesLeft} more times`}`;
 }
 
 export function waitingText(count: number): string {

@@ -20,11 +20,10 @@ export function ColorEditor(): ReactNode {
   const { colors } = useTheme();
   const [role, setRole] = useState<ColorRole>(COLOR_ROLES[0]);
   const value = useAppSelector((state) => state.settings[role.key].toUpperCase());
-  const hour24 = useAppSelector((state) => state.phone.hour24);
   const change = (color: string): void => void dispatch(changeSettings({ [role.key]: color }));
 
   const adjusted = value !== DEFAULT_COLORS[role.key] && value !== colors[role.drawn].toUpperCase();
-  const usualHint = adjusted ? 'Drawn lighter or darker here, so that it stays readable' : 'Or type any color';
+  const hint = adjusted ? 'Drawn lighter or darker here, so that it stays readable' : 'Or type any color';
   return (
     <View style={styles.editor}>
       <View role="radiogroup" aria-label="Color to change" style={styles.roles}>
@@ -45,13 +44,7 @@ export function ColorEditor(): ReactNode {
         ))}
       </View>
       <Swatches of={role} value={value} onChange={change} />
-      <HexField
-        key={role.key}
-        label={`${role.label} hex value`}
-        value={value}
-        hint={role.key === 'ampmColor' && hour24 ? 'Shown when the device uses a 12-hour clock' : usualHint}
-        onChange={change}
-      />
+      <HexField key={role.key} label={`${role.label} hex value`} value={value} hint={hint} onChange={change} />
     </View>
   );
 }

@@ -12,6 +12,8 @@ import { SwitchRow } from '@/ui/SwitchRow';
 
 import { UntilRow } from './UntilRow';
 
+const EARLY_SCAN = 'In that hour, scanning the tag in the app ends the morning early';
+
 const STEP = 5;
 const [LEAST, MOST] = RANGES.missedTimeoutMinutes;
 const TIMEOUTS = Array.from({ length: (MOST - LEAST) / STEP + 1 }, (_, index) => LEAST + index * STEP);
@@ -25,7 +27,7 @@ export function RingingSection(): ReactNode {
       <Row
         icon={mdiTimerSand}
         label="Missed timeout"
-        hint="How long it rings unanswered"
+        hint="How long it rings"
         trailing={
           <Stepper
             label="missed timeout"
@@ -40,7 +42,7 @@ export function RingingSection(): ReactNode {
       <SwitchRow
         icon={mdiBellOutline}
         label="Notice an hour before"
-        hint={notifies ? 'A quiet notification that offers Skip' : 'Needs the phone app'}
+        hint={`${notifies ? 'A quiet notice that offers Skip.' : 'The notice needs the phone app.'} ${EARLY_SCAN}`}
         value={noticeBefore}
         onChange={(on) => dispatch(changeSettings({ noticeBefore: on }))}
       />

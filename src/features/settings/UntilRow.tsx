@@ -1,14 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { dateAt, toDay, toIsoDate, type IsoDate } from '@/store/dates';
+import { dateAt, toDay, toIsoDate } from '@/store/dates';
 import { useAppDispatch, useAppSelector, usePlatform } from '@/store/hooks';
 import { changeSettings } from '@/store/settings/thunks';
-import { DatePicker } from '@/ui/DatePicker';
+import { DateSheet } from '@/ui/DateSheet';
 import { dateInSentence } from '@/ui/dayNames';
 import { Row } from '@/ui/Row';
-import { Sheet } from '@/ui/Sheet';
-import { space } from '@/ui/tokens';
 
 interface Props {
   setting: 'pausedUntil' | 'awayUntil';
@@ -29,9 +26,6 @@ export function UntilRow({ setting, icon, label, hint, question, endLabel }: Pro
   const firstDay = useAppSelector((state) => state.phone.firstDayOfWeek);
   const [open, setOpen] = useState(false);
   const until = stored !== null && stored > today ? stored : null;
-  const choose = (date: IsoDate | null): void => {
-    if (dispatch(changeSettings({ [setting]: date }))) setOpen(false);
-  };
   return (
     <>
       <Row
@@ -43,25 +37,17 @@ export function UntilRow({ setting, icon, label, hint, question, endLabel }: Pro
         onPress={() => setOpen(true)}
       />
       {open && (
-        <Sheet
+        <DateSheet
           title={label}
           subtitle={question}
-          action={until ? { label: endLabel, onPress: () => choose(null) } : undefined}
+          clearLabel={endLabel}
+          value={until}
+          min={toIsoDate(toDay(today) + 1)}
+          firstDay={firstDay}
+          onChange={(date) => dispatch(changeSettings({ [setting]: date }))}
           onClose={() => setOpen(false)}
-        >
-          <View style={styles.calendar}>
-            <DatePicker
-              label={question}
-              value={until}
-              min={toIsoDate(toDay(today) + 1)}
-              firstDay={firstDay}
-              onChange={choose}
-            />
-          </View>
-        </Sheet>
+        />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({ calendar: { padding: space.sm } });

@@ -6,6 +6,9 @@ import type { ColorName } from '@/ui/theme';
 import { useTheme } from '@/ui/ThemeProvider';
 import { space } from '@/ui/tokens';
 
+/** The room beside the bars for the number at the top of the scale. */
+const SCALE = 32;
+
 interface Props {
   title: string;
   summary: string;
@@ -13,12 +16,11 @@ interface Props {
   values: (number | null)[];
   /** The top of the scale is a multiple of this. */
   step: number;
-  unit?: string;
   height: number;
   color: ColorName;
 }
 
-export function Bars({ title, summary, values, step, unit = '', height, color }: Props): ReactNode {
+export function Bars({ title, summary, values, step, height, color }: Props): ReactNode {
   const { colors } = useTheme();
   const top = step * Math.max(1, ...values.map((value) => Math.ceil((value ?? 0) / step)));
   return (
@@ -29,11 +31,16 @@ export function Bars({ title, summary, values, step, unit = '', height, color }:
           {summary}
         </Text>
       </View>
-      <View style={styles.scale}>
-        <Text variant="caption" color="muted">{`${top}${unit}`}</Text>
-        <View style={[styles.rule, { backgroundColor: colors.line }]} />
-      </View>
-      <View style={[columns.row, styles.plot, { height, borderColor: colors.outline }]}>
+      <View
+        style={[
+          columns.row,
+          styles.plot,
+          { height: height + 2, borderTopColor: colors.line, borderBottomColor: colors.outline },
+        ]}
+      >
+        <Text variant="caption" maxScale={1.2} color="muted" style={styles.scale}>
+          {top}
+        </Text>
         {values.map((value, day) => (
           <View
             key={day}
@@ -50,7 +57,7 @@ export function Bars({ title, summary, values, step, unit = '', height, color }:
 
 /** For anything that has to line up with the bars. */
 export const columns = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: 3 },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: 3, marginEnd: SCALE },
   day: { flex: 1 },
 });
 
@@ -62,7 +69,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.md,
   },
-  scale: { alignItems: 'flex-start', marginTop: space.xs },
-  rule: { alignSelf: 'stretch', height: 1 },
-  plot: { borderBottomWidth: 1 },
+  scale: { position: 'absolute', top: -11, right: -SCALE, width: SCALE, textAlign: 'right' },
+  plot: { marginTop: space.lg, borderTopWidth: 1, borderBottomWidth: 1 },
 });

@@ -41,11 +41,10 @@ export function Chart(): ReactNode {
         style={styles.chart}
       >
         <Bars
-          title="First ring to dismissal"
-          summary={average === null ? 'None yet' : `${average} min on average`}
+          title="Minutes to dismiss"
+          summary={average === null ? 'None yet' : `${average} on average`}
           values={days.map(({ minutes }) => minutes)}
           step={10}
-          unit=" min"
           height={88}
           color="accent"
         />
@@ -65,7 +64,7 @@ export function Chart(): ReactNode {
           </View>
           <View style={columns.row}>
             {weeks.map(({ start }) => (
-              <Text key={start} variant="caption" maxScale={1.25} color="muted" style={columns.day}>
+              <Text key={start} variant="caption" maxScale={1.2} color="muted" style={columns.day}>
                 {dayAndMonth(start)}
               </Text>
             ))}

@@ -10,12 +10,14 @@ import { space } from '@/ui/tokens';
 
 export function Counters(): ReactNode {
   const { dismissed, snoozed, missed, created, deleted } = useAppSelector((state) => state.stats);
+  // A third of a 320 dp screen holds three of the large digits.
+  const large = Math.max(dismissed, snoozed, missed) < 1000;
   return (
     <Card>
       <View style={styles.row}>
-        <Counter label="Dismissed" count={dismissed} large />
-        <Counter label="Snoozed" count={snoozed} large />
-        <Counter label="Missed" count={missed} large />
+        <Counter label="Dismissed" count={dismissed} large={large} />
+        <Counter label="Snoozed" count={snoozed} large={large} />
+        <Counter label="Missed" count={missed} large={large} />
       </View>
       <Divider />
       <View style={styles.row}>
@@ -30,8 +32,7 @@ export function Counters(): ReactNode {
 function Counter({ label, count, large }: { label: string; count: number; large?: boolean }): ReactNode {
   return (
     <View accessible role="group" aria-label={`${label}: ${count}`} style={styles.counter}>
-      {/* A third of a 320 dp screen holds three of the large digits. */}
-      <Text variant={large && count < 1000 ? 'time' : 'display'}>{count}</Text>
+      <Text variant={large ? 'time' : 'display'}>{count}</Text>
       <Text variant="overline" color="muted">
         {label}
       </Text>
@@ -41,5 +42,5 @@ function Counter({ label, count, large }: { label: string; count: number; large?
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, padding: space.lg, paddingTop: space.md },
-  counter: { flexGrow: 1, flexBasis: textWidth(84), justifyContent: 'flex-end' },
+  counter: { flexGrow: 1, flexBasis: textWidth(84) },
 });

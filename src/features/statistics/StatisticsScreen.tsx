@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { dateAt } from '@/store/dates';
 import { useAppDispatch, useAppSelector, usePlatform } from '@/store/hooks';
@@ -57,14 +56,16 @@ export function StatisticsScreen(): ReactNode {
   );
   return (
     <Screen title="Statistics" actions={<Reset />} scroll={false} inTabs>
-      <FlashList
-        data={mornings}
+      {/* A recycling list would hand a screen reader the mornings out of order. */}
+      <FlatList
+        data={mornings ?? []}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <MorningRow morning={item} />}
         ListHeaderComponent={header}
         onEndReached={() => mornings?.length === limit && setLimit(2 * limit)}
         onEndReachedThreshold={1}
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={4}
+        windowSize={5}
         tabIndex={0}
         contentContainerStyle={styles.list}
       />
