@@ -8,7 +8,7 @@ function clippedWords() {
   const texts = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
   const clipped = [];
   for (let text = texts.nextNode(); text; text = texts.nextNode()) {
-    if (!text.parentElement.checkVisibility({ opacityProperty: true })) continue;
+    if (!text.parentElement.checkVisibility({ opacityProperty: true, visibilityProperty: true })) continue;
     const range = new Range();
     range.selectNode(text);
     const words = range.getBoundingClientRect();

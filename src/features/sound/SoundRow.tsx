@@ -1,4 +1,4 @@
-import { mdiPlayCircleOutline, mdiStopCircle } from '@mdi/js';
+import { mdiPlay, mdiStop } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,7 +22,7 @@ export function SoundRow({ choice, current, audition }: Props): ReactNode {
   const { colors } = useTheme();
   const playing = isSame(choice, audition.playing);
   return (
-    <View style={playing && { backgroundColor: colors.well }}>
+    <View style={playing && { backgroundColor: colors.accentSoft }}>
       <View style={styles.line}>
         <View style={styles.choice}>
           <RadioRow
@@ -33,7 +33,7 @@ export function SoundRow({ choice, current, audition }: Props): ReactNode {
           />
         </View>
         <IconButton
-          icon={playing ? mdiStopCircle : mdiPlayCircleOutline}
+          icon={playing ? mdiStop : mdiPlay}
           ink={playing ? 'accentText' : 'muted'}
           label={`${playing ? 'Stop' : 'Preview'} ${choice.title}`}
           onPress={() => audition.togglePreview(choice)}

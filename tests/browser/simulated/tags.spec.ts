@@ -55,6 +55,7 @@ test('a ring gets the reader during registration, and so does a snooze after it'
 
   await phone.jump();
   await button(page, /^Snooze/).tap();
+  await expect(page.getByText('Scan 2 of 2')).toBeVisible();
   await button(page, 'Back').tap();
   await expect(button(page, 'Rename Bathroom')).toBeVisible();
   await phone.emitTag('A');
