@@ -61,7 +61,7 @@ function Panel(): ReactNode {
   );
 
   let headline = anyOn ? 'No ring to come' : 'No alarm is on';
-  let caption = 'Switch one on, or tap +';
+  let caption = 'Switch one on';
   if (coming) {
     headline = allowed ? `in ${formatSpan(coming.at - now)}` : 'Cannot ring';
     caption = [relativeDate(dateOf(coming.at), today), coming.name].filter(Boolean).join(' · ');

@@ -180,6 +180,8 @@ test('a name reaches the store only once it is typed, and is never lost', async 
   await field.press('Enter');
   await expect.poll(names).toEqual(['🙂'.repeat(40)]);
 
+  // A tap waits out the moment after a ring in which the list takes no touch.
+  await field.tap();
   await field.fill('Run');
   await swipe(summary(page), { dx: 160 });
   await expect.poll(names).toEqual(['Run', 'Run (copy)']);
