@@ -12,6 +12,7 @@ export const CHECKS: Record<string, Check> = {
     cores: 2,
   },
   'kotlin-tools': { run: script('tests/jvm/fetch.ts'), needs: ['java', 'maven'] },
+  rhino: { run: script('tests/jvm/run.ts'), after: ['kotlin-tools'] },
   'kotlin-names': { run: script('tests/jvm/kotlin/check.ts'), after: ['kotlin-tools'] },
   ktlint: { run: script('tests/jvm/kotlin/ktlint.ts'), after: ['kotlin-tools'] },
   'android-bundle': { run: script('tests/android/checkBundle.ts') },

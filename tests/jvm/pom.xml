@@ -1,5 +1,5 @@
 <?xml version="1.0" encoding="UTF-8"?>
-<!-- Builds the plain-JVM layer of the Android host with its tests. Run it through `npm test -- rhino`, which makes the tests' inputs. -->
+<!-- Builds the plain-JVM layer of the Android host with its tests. Run it through run.ts, which makes the tests' inputs. -->
 <project xmlns="http://maven.apache.org/POM/4.0.0">
   <modelVersion>4.0.0</modelVersion>
   <groupId>app.nfcalarmclock</groupId>
