@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { MINUTE } from '@/engine/time';
 import { dateAt } from '@/store/dates';
@@ -22,23 +22,28 @@ import { useNow } from './useNow';
 
 /** Under this height, the date and the tag's emblem give way to the controls. */
 const ROOMY = 720;
+/** Under this one, a phone on its side has the clock beside the controls. */
+const SIDEWAYS = 528;
 
 export function ButtonLayout(props: LayoutProps): ReactNode {
   const { occurrence, width, height } = props;
   const compact = height < ROOMY;
+  const sideways = width > height && height < SIDEWAYS;
   return (
     <>
-      <ScrollView tabIndex={0} style={styles.heading} contentContainerStyle={styles.group}>
-        {!compact && <Today />}
-        <RingClock size={Math.min((width - 2 * space.lg) / 2.9, 144, Math.max(LEAST_CLOCK, height / 6))} />
-        <RingTitle occurrence={occurrence} />
-      </ScrollView>
-      <ScrollView tabIndex={0} style={styles.controls} contentContainerStyle={styles.group}>
-        {occurrence.route.length > 0 && <TagPrompt occurrence={occurrence} compact={compact} />}
-        {occurrence.actions.includes('dismiss') && <Dismiss {...props} />}
-        <RingEnding occurrence={occurrence} />
-        <QuietWalk {...props} />
-      </ScrollView>
+      <View style={[styles.fill, sideways && styles.sideways]}>
+        <ScrollView tabIndex={0} style={sideways ? styles.fill : styles.heading} contentContainerStyle={styles.group}>
+          {!compact && <Today />}
+          <RingClock size={Math.min((width - 2 * space.lg) / 2.9, 144, Math.max(LEAST_CLOCK, height / 6))} />
+          <RingTitle occurrence={occurrence} />
+        </ScrollView>
+        <ScrollView tabIndex={0} style={sideways ? styles.fill : styles.controls} contentContainerStyle={styles.group}>
+          {occurrence.route.length > 0 && <TagPrompt occurrence={occurrence} compact={compact} />}
+          {occurrence.actions.includes('dismiss') && <Dismiss {...props} />}
+          <RingEnding occurrence={occurrence} />
+          <QuietWalk {...props} />
+        </ScrollView>
+      </View>
       <BottomBar {...props} />
     </>
   );
@@ -69,6 +74,8 @@ function Dismiss({ occurrence, disabled, onAction }: LayoutProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sideways: { flexDirection: 'row', gap: space.sm, marginBottom: space.md },
   // When room runs out, the heading scrolls first, down to its digits. The way to end the ring stays in sight.
   heading: { flexShrink: 1000, minHeight: 108 },
   controls: { marginTop: space.md, marginBottom: space.lg },

@@ -104,12 +104,13 @@ test('No swipe or key dismisses a tag alarm, and a cramped screen gets the butto
   await expect(button(page, 'Unlock to scan')).toBeInViewport({ ratio: 1 });
 });
 
-test('A test ring of a tag alarm can be dismissed without the tag, and counts for nothing', async ({ phone, page }) => {
+test('A test ring fits a phone on its side, needs no tag, and counts for nothing', async ({ phone, page }) => {
   await phone.open({ tags, alarms: [tagged] });
   await phone.do('press', { type: 'test', alarmId: 'alarm-1' });
   await phone.advance(10 * SECOND);
-  await expect(words(page, 'Test ring')).toBeVisible();
-  await expect(words(page, 'Scan your tag to dismiss')).toBeVisible();
+  await page.setViewportSize({ width: 844, height: 390 });
+  for (const text of ['Test ring', 'Scan your tag to dismiss', 'Dismiss'])
+    await expect(words(page, text)).toBeInViewport({ ratio: 1 });
   await button(page, 'Dismiss').tap();
   await expectCounters(page, 'Dismissed: 0');
 });
