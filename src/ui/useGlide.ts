@@ -12,7 +12,12 @@ export function useGlide(target: number, duration: number, from = target): Anima
       useNativeDriver: Platform.OS !== 'web',
     });
     glide.start();
-    return () => glide.stop();
+    // In a browser the glide goes by the date, and would stall half way if the clock were set back.
+    const end = setTimeout(() => value.setValue(target), duration + 100);
+    return () => {
+      clearTimeout(end);
+      glide.stop();
+    };
   }, [value, target, duration]);
   return value;
 }
