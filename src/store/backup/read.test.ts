@@ -22,6 +22,7 @@ test.each([
     'cut off',
   ],
   ['half of an archive', sample('nfc-alarm-clock-45.zip').subarray(0, 500), 'cut off'],
+  ['a database that is cut inside its last page', database.subarray(0, -8), 'cut off'],
   ['half of a database', zipSync({ 'a.db': database.subarray(0, 5000) }), 'cut off'],
   ['an archive that holds less than it declares', bomb(1, 2 ** 20 + 1), 'damaged'],
   ['a picture', Buffer.from('89504e470d0a1a0a', 'hex'), 'not a backup'],

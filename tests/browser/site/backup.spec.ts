@@ -7,7 +7,8 @@ import { at, button, expect, expectCounter, supplyNfc, test } from './bedside';
 
 test.beforeEach(async ({ page }) => {
   await supplyNfc(page);
-  await page.clock.install({ time: at('12:00') });
+  // A sheet must slide in though the date stands still.
+  await page.clock.setFixedTime(at('12:00'));
   await page.goto('./');
 });
 
@@ -32,7 +33,7 @@ test('a backup that is picked, kept over a reload and downloaded again is the sa
 
 test('the browser’s SQLite reads NFC Alarm Clock’s databases, also after a damaged one', async ({ page }) => {
   const database = unzipSync(sample('nfc-alarm-clock-45.zip'))['NfcAlarmClock.db'];
-  await pickBackup(page, zipSync({ 'NfcAlarmClock.db': database.subarray(0, 5000) }));
+  await pickBackup(page, zipSync({ 'NfcAlarmClock.db': database.fill(0xff, 4096, 8192) }));
   await expect(page.getByText(/cut off or damaged/).first()).toBeVisible();
 
   await pickBackup(page, sample('nfc-alarm-clock-45.zip'));

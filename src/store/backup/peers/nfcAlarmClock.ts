@@ -12,12 +12,14 @@ import { optionalText, readEntries, SOUNDS_DROPPED } from './translate';
 const SOURCE = 'the other NFC Alarm Clock';
 const OLDEST = 27;
 const NEWEST = 47;
+const HEADER_BYTES = 100;
 
 const tagRowSchema = z.object({ name: optionalText, nfc_id: z.string() });
 
 export async function readNfcAlarmClock(bytes: Uint8Array, platform: Platform): Promise<Backup> {
   // SQLite will not open a database in WAL mode from memory. These two bytes of the header say which mode it is in.
   const copy = new Uint8Array(bytes).fill(1, 18, 20);
+  if (isCutOff(copy)) throw new Refusal(CUT_OFF);
   const database = await platform.openDatabaseFrom(copy);
   try {
     return await readTables(database);
@@ -26,6 +28,12 @@ export async function readNfcAlarmClock(bytes: Uint8Array, platform: Platform): 
   } finally {
     await database.close();
   }
+}
+
+/** SQLite would read the missing end of a page as zeros. The header has the size of a page, and their number. */
+function isCutOff({ buffer, length }: Uint8Array): boolean {
+  const header = new DataView(buffer);
+  return length < HEADER_BYTES || length < header.getUint16(16) * header.getUint32(28);
 }
 
 async function readTables(database: Database): Promise<Backup> {
