@@ -1,4 +1,4 @@
-import { copyFile, mkdir, writeFile } from 'node:fs/promises';
+import { copyFile, mkdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { WaveFile } from 'wavefile';
 
@@ -40,6 +40,7 @@ for (const { tab, add, good, bad, refusal, title } of [
     await expect(page.getByRole('alert')).toHaveText(refusal);
     await pick(page, add, join(home, good));
     await waitUntilArmed(page, `"soundRef":"${title}`);
+    await rm(home, { recursive: true });
 
     await page.reload();
     await button(page, /^Edit 07:00/).tap();
