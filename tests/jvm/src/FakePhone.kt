@@ -48,7 +48,7 @@ internal class FakePhone : Recorder() {
     }
 
     /** A new process. */
-    fun start(script: String = SHIPPED_SCRIPT, patience: Patience = Patience(MINUTE, MINUTE)) {
+    fun start(script: String = SHIPPED_SCRIPT, patience: Patience = Patience(MINUTE, MINUTE), load: () -> Unit = {}) {
         val disk = object : Disk by files {
             override fun write(file: Saved, text: String) {
                 if (diskFull) throw IOException("No space left on device")
@@ -56,7 +56,7 @@ internal class FakePhone : Recorder() {
                 log.add("write ${file.wireName}")
             }
         }
-        host = Host(this, this, disk, { script }, patience)
+        host = Host(this, this, disk, { script.also { load() } }, patience)
         tick = null
         forget()
     }

@@ -34,6 +34,25 @@ class HostTest {
     }
 
     @Test
+    fun `a slow start does not count against the time that the chosen sound has to begin`() = with(phone) {
+        start {
+            Thread.sleep(300)
+            now += 4000
+        }
+        wake(DUE)
+        wake()
+        assertEquals(json("""{"kind":"tone","tone":"dawn"}"""), effects.single { it.type == "play" }["source"])
+        assertEquals(now + 7000, armed(Slot.WATCHDOG))
+    }
+
+    @Test
+    fun `a script that loads too slowly for a broadcast is still waited for when a ring is due`() = with(phone) {
+        start(patience = Patience(1, MINUTE)) { Thread.sleep(300) }
+        wake(DUE)
+        assertEquals("Früh ⏰", shown.single()["title"].asString)
+    }
+
+    @Test
     fun `a tag ends the ring, and done waits for the confirmation that follows`() = with(phone) {
         wake(DUE)
         var owedWhenDone = -1
