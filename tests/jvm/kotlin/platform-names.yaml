@@ -492,6 +492,7 @@ Slots.kt:
   - import android.content.Intent
   - import android.os.Build
   - setAlarmClock
+  - setAndAllowWhileIdle
   - setWindow
 SystemPages.kt:
   - Activity
@@ -513,12 +514,15 @@ SystemReceiver.kt:
   - BroadcastReceiver
   - Context
   - Intent
+  - acquire
   - action
+  - apply (UNRESOLVED_REFERENCE_WRONG_RECEIVER)
   - goAsync
   - import android.content.BroadcastReceiver
   - import android.content.Context
   - import android.content.Intent
   - override onReceive
+  - release
 TagReader.kt:
   - Activity
   - Context
