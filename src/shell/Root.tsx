@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { AppRegistry } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { createAndroidPlatform } from '@/platform/android';
 import { createStore } from '@/store/createStore';
@@ -18,6 +19,16 @@ function LockScreenRoot(): ReactNode {
 }
 AppRegistry.registerComponent('ringing', () => LockScreenRoot);
 
+/**
+ * With no insets to start from, the app would wait for its first frame. A voice assistant opens it behind the lock
+ * screen, where it gets none, and the alarm that was asked for would not be set until the next unlock.
+ */
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+
 export default function Root(): ReactNode {
-  return <App store={store} />;
+  return (
+    <SafeAreaInsetsContext value={NO_INSETS}>
+      <App store={store} />
+    </SafeAreaInsetsContext>
+  );
 }
