@@ -44,7 +44,13 @@ export function startProcess(script: Script) {
   const cancel = (id) => timers.delete(id);
 
   const constants = (values) => inert({ getConstants: () => values });
+  let created = false;
   const modules = {
+    // Expo runs a module's OnCreate only when the script reads this, which lazy imports leave to chance.
+    get NativeUnimoduleProxy() {
+      created = true;
+      return { exportedMethods: {}, modulesConstants: {} };
+    },
     PlatformConstants: constants({ Version: 36, reactNativeVersion: { major: 0, minor: 88, patch: 1 } }),
     DeviceInfo: constants({ Dimensions: { windowPhysicalPixels: WINDOW, screenPhysicalPixels: WINDOW } }),
     AppState: constants({ initialAppState: 'active' }),
@@ -76,7 +82,15 @@ export function startProcess(script: Script) {
       EventEmitter: class {},
       NativeModule: class {},
       SharedObject: class {},
-      modules: { AlarmHost: native, ExpoSQLite: sqlite(), ExpoAsset: {}, ExponentConstants: {} },
+      modules: {
+        get AlarmHost() {
+          if (!created) faults.push('AlarmHost was required before its OnCreate, so it would send no status.');
+          return native;
+        },
+        ExpoSQLite: sqlite(),
+        ExpoAsset: {},
+        ExponentConstants: {},
+      },
     },
     setTimeout: after,
     clearTimeout: cancel,
