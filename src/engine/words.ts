@@ -60,10 +60,17 @@ export function snoozeLabel(minutes: number, left: number | null): string {
   return left === null ? `Snooze ${minutes} min` : `Snooze ${minutes} min (${left} left)`;
 }
 
+/** How far an occurrence has come, whether the engine or a screen holds it. */
+type Progress = Pick<Occurrence, 'phase' | 'scanned'> & { route: readonly unknown[] };
+
+/** What to scan next, with the tag's label if one is given. */
+export function scanInstruction({ phase, route, scanned }: Progress, label?: string | null): string {
+  let words = 'Scan your tag to dismiss';
+  if (phase === 'checking') words = 'Scan your tag to show that you are up';
+  else if (route.length > 1) words = `Scan tag ${scanned + 1} of ${route.length}`;
+  return label ? `${words}: ${label}` : words;
+}
+
 export function tagPrompt(occurrence: Occurrence): string {
-  const { phase, route, scanned } = occurrence;
-  const label = wantedStep(occurrence)?.label;
-  if (phase !== 'checking' && route.length > 1) return `Scan tag ${scanned + 1} of ${route.length}: ${label}`;
-  const prompt = phase === 'checking' ? 'Scan your tag to show that you are up' : 'Scan your tag to dismiss';
-  return label ? `${prompt}: ${label}` : prompt;
+  return scanInstruction(occurrence, wantedStep(occurrence)?.label);
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Phase } from '@/engine/state';
 import type { OccurrenceView } from '@/engine/status';
+import { scanInstruction } from '@/engine/words';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import type { Alarm } from '@/store/model';
 import { selectOccurrenceOf } from '@/store/ringing/selectors';
@@ -20,11 +21,9 @@ const PAUSES: Partial<Record<Phase, { words: string; icon: string }>> = {
   waiting: { words: 'Rings again at', icon: mdiAlarm },
 };
 
-function scanPrompt({ phase, route, scanned }: OccurrenceView): string {
-  if (phase === 'resting') return 'It will ask for your tag again';
-  const label = route[scanned];
-  if (route.length > 1) return `Scan tag ${scanned + 1} of ${route.length}: ${label}`;
-  return label ? `Scan your tag to dismiss: ${label}` : 'Scan your tag to dismiss';
+function scanPrompt(occurrence: OccurrenceView): string {
+  if (occurrence.phase === 'resting') return 'It will ask for your tag again';
+  return scanInstruction(occurrence, occurrence.route[occurrence.scanned]);
 }
 
 /** What closes a card: its morning so far, or why an import left it off. */

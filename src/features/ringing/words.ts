@@ -1,11 +1,10 @@
 import type { OccurrenceView } from '@/engine/status';
+import { scanInstruction } from '@/engine/words';
 import type { PhoneState } from '@/store/ports';
 
-export function tagInstruction({ phase, route, scanned }: OccurrenceView, nfc: PhoneState['nfc']): string {
+export function tagInstruction(occurrence: OccurrenceView, nfc: PhoneState['nfc']): string {
   if (nfc === 'none') return 'This phone has no NFC';
-  if (nfc === 'off') return 'Turn on NFC to dismiss';
-  if (phase === 'checking') return 'Scan your tag to show that you are up';
-  return route.length > 1 ? `Scan tag ${scanned + 1} of ${route.length}` : 'Scan your tag to dismiss';
+  return nfc === 'off' ? 'Turn on NFC to dismiss' : scanInstruction(occurrence);
 }
 
 export function snoozesLeftText(left: number): string {
