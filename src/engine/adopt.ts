@@ -40,16 +40,16 @@ function cursorFor(turn: Turn, alarm: PlannedAlarm, old: Cursor | undefined, fro
   const { revision, pausedUntil, enabled } = alarm;
   if (old?.revision === revision) {
     if (old.pausedUntil === pausedUntil) return old;
-    const next = old.next && nextRing(alarm, from, turn.offsetAt, old.guard);
+    const next = old.next && nextRing(alarm, from, turn.offsetAt, old.guards);
     return { ...old, pausedUntil, next, displaced: undefined };
   }
-  const guard = old?.guard?.rang ? old.guard : undefined;
+  const guards = old?.guards.filter(({ rang }) => rang) ?? [];
   return {
     revision,
     pausedUntil,
     on: enabled,
-    next: enabled ? nextRing(alarm, from, turn.offsetAt, guard) : null,
-    guard,
+    next: enabled ? nextRing(alarm, from, turn.offsetAt, guards) : null,
+    guards,
   };
 }
 

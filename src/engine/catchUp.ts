@@ -37,34 +37,36 @@ export function catchUp(
     passed.push({ local: ring.local, morning, was });
     return morning;
   };
-  let { guard, skip } = cursor;
+  let { guards, skip } = cursor;
   let first: RingTime | null = due;
 
   if (isWavedOff(cursor, due)) {
     record(turn, { kind: 'skipped', morning: pass(due, 'skipped') });
-    guard = guardFor(due, due.at, false);
+    guards = guards.concat(guardFor(due, due.at, false));
     skip = undefined;
-    first = ringAfter(alarm, due, offsetAt);
+    first = ringAfter(alarm, due, offsetAt, guards);
   }
 
   if (first && first.at <= now) {
     const off = cause !== 'jump' && wasOffAt(turn, first.at, cause);
     const tooOld = cause === 'jump' ? now - SAME_MORNING - 1 : now - timeoutMs(turn);
-    const latest = first.at > tooOld ? first : alarm.days.length > 0 ? nextRing(alarm, tooOld, offsetAt, guard) : null;
+    const latest = first.at > tooOld ? first : alarm.days.length > 0 ? nextRing(alarm, tooOld, offsetAt, guards) : null;
     const ring = latest && latest.at <= now ? latest : null;
-    const missed = off || ring !== first ? pass(first, 'missed') : null;
+    const covered = off && !ring && turn.missedWhileOff.includes(alarm.id);
+    const missed = (off || ring !== first) && !covered ? pass(first, 'missed') : null;
     if (missed) reportMiss(turn, missed, cause === 'jump' ? 'clock' : off ? 'off' : 'blocked');
     if (ring) {
       // A ring that fell due in the outage belongs to the morning just counted as missed.
       const counted = missed && cause !== 'jump' && wasOffAt(turn, ring.at, cause) ? missed : null;
       const start = { counted: counted !== null, since: ring.at, until: ring.at };
       open(turn, alarm, counted ?? pass(ring, 'rang'), ring.local, start);
-      guard = guardFor(ring, now, true);
+      guards = guards.concat(guardFor(ring, now, true));
     }
   }
 
-  const next = alarm.days.length > 0 ? nextRing(alarm, now, offsetAt, guard) : null;
+  guards = guards.filter(({ until }) => until > now);
+  const next = alarm.days.length > 0 ? nextRing(alarm, now, offsetAt, guards) : null;
   const jumped = cause === 'jump' ? (cursor.jumped ?? []).concat(passed) : undefined;
-  setCursor(turn, alarm.id, { ...cursor, next, guard, skip, jumped, displaced: undefined });
+  setCursor(turn, alarm.id, { ...cursor, next, guards, skip, jumped, displaced: undefined });
   finishIfSpent(turn, alarm.id);
 }

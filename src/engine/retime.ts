@@ -1,7 +1,7 @@
 import { catchUp } from './catchUp';
 import type { ClockChange } from './clock';
 import { finishIfSpent } from './gate';
-import { nextRing } from './nextRing';
+import { isBarred, nextRing } from './nextRing';
 import type { PlannedAlarm } from './plan';
 import type { Cursor, RingTime } from './state';
 import { instantsOf, type LocalTime } from './time';
@@ -10,8 +10,7 @@ import { localOf, record, setCursor, type Turn } from './turn';
 /** Works out an alarm's next ring afresh after a restart, or a change of clock or zone. */
 export function retime(turn: Turn, alarm: PlannedAlarm, found: Cursor, change: ClockChange): void {
   const { now, offsetAt } = turn;
-  const guard = found.guard && { ...found.guard, until: found.guard.until + change.shift };
-  const shifted = guard ? { ...found, guard } : found;
+  const shifted = { ...found, guards: found.guards.map((guard) => ({ ...guard, until: guard.until + change.shift })) };
 
   if (found.next && found.next.at + change.shift <= now) {
     // It was due already, whatever the change did.
@@ -25,12 +24,13 @@ export function retime(turn: Turn, alarm: PlannedAlarm, found: Cursor, change: C
   // Back where it was before it was set back, the clock has only passed mornings that never were.
   const { displaced } = cursor;
   const awaited = displaced && localOf(turn, now) >= displaced.from ? displaced.local : cursor.next.local;
-  const due = lastShown(turn, awaited);
-  if (due.at <= now) {
+  const shown = lastShown(turn, awaited);
+  const due = isBarred(cursor.guards, awaited, now) ? nextRing(alarm, shown.at, offsetAt, cursor.guards) : shown;
+  if (due && due.at <= now) {
     return alarm.held ? setCursor(turn, alarm.id, { ...cursor, next: due }) : catchUp(turn, alarm, cursor, due, 'jump');
   }
 
-  const next = nextRing(alarm, now, offsetAt, cursor.guard);
+  const next = nextRing(alarm, now, offsetAt, cursor.guards);
   const first = displaced ?? { local: cursor.next.local, from: change.localBefore };
   setCursor(turn, alarm.id, { ...cursor, next, displaced: next && next.local < first.local ? first : undefined });
   finishIfSpent(turn, alarm.id);
@@ -53,7 +53,7 @@ function undoJumps(turn: Turn, alarm: PlannedAlarm, cursor: Cursor): Cursor {
     on: true,
     next: lastShown(turn, undone[0].local),
     skip: undone.find(({ was }) => was === 'skipped')?.local ?? cursor.skip,
-    guard: undone.some(({ local }) => local === cursor.guard?.local) ? undefined : cursor.guard,
+    guards: cursor.guards.filter((guard) => !undone.some(({ local }) => local === guard.local)),
     jumped: cursor.jumped?.filter((jump) => !undone.includes(jump)),
     displaced: undefined,
   };

@@ -67,7 +67,8 @@ function scanEarly(turn: Turn, uid: string): void {
 
     record(turn, { kind: 'dismissed', how: 'early', morning: newMorning(turn, alarm.id, ring.name, ring.at) });
     const next = ringAfter(alarm, ring, turn.offsetAt);
-    setCursor(turn, alarm.id, { ...cursor, next, guard: guardFor(ring, ring.at, false), displaced: undefined });
+    const guards = cursor.guards.filter(({ until }) => until > turn.now).concat(guardFor(ring, ring.at, false));
+    setCursor(turn, alarm.id, { ...cursor, next, guards, displaced: undefined });
     finishIfSpent(turn, alarm.id);
     remember(turn, { scannedAt: readings.uptime });
     return tell(turn, { kind: 'accepted', text: `The ${formatTime(ring.local, readings.hour24)} alarm is dismissed` });

@@ -35,7 +35,7 @@ export interface Cursor {
   on: boolean;
   next: RingTime | null;
   skip?: LocalTime;
-  guard?: Guard;
+  guards: Guard[];
   jumped?: Jumped[];
   /** The ring that was next when the clock was set back, and what the clock showed before. */
   displaced?: { local: LocalTime; from: LocalTime };

@@ -38,6 +38,7 @@ function timeOut(turn: Turn, ring: Occurrence, change: ClockChange | null): void
 }
 
 function wake(turn: Turn, occurrence: Occurrence, off: boolean): void {
+  if (off && !occurrence.counted && !occurrence.test) turn.missedWhileOff.push(occurrence.morning.alarmId);
   if (turn.now - occurrence.until >= occurrence.timeoutMs) return miss(turn, occurrence, off ? 'off' : 'blocked');
 
   const { phase, until, scanned } = occurrence;

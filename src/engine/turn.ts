@@ -19,13 +19,25 @@ export interface Turn extends Engine {
   readonly effects: Effect[];
   /** The cursors that `state.upcoming` sums up. They are never changed in place. */
   summed: State['cursors'];
+  /** The alarms whose snooze this turn has found missed in an outage, which is their one miss for it. */
+  readonly missedWhileOff: string[];
 }
 
 export function beginTurn(engine: Engine, readings: Readings, hostOffsetAt: OffsetAt): Turn {
   const offsets: Record<string, number> = {};
   const offsetAt: OffsetAt = (instant) => (offsets[instant] ??= hostOffsetAt(instant));
   const { plan, state, live } = engine;
-  return { plan, state, live, now: readings.now, readings, offsetAt, effects: [], summed: state.cursors };
+  return {
+    plan,
+    state,
+    live,
+    now: readings.now,
+    readings,
+    offsetAt,
+    effects: [],
+    summed: state.cursors,
+    missedWhileOff: [],
+  };
 }
 
 export function save(turn: Turn, change: Partial<State>): void {

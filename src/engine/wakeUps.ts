@@ -20,6 +20,8 @@ export function armWakeUps(turn: Turn, ring: Occurrence | undefined): Effect[] {
   };
   const moved = (Object.keys(slots) as Slot[]).filter((slot) => slots[slot] !== turn.live.slots[slot]);
   if (moved.length > 0) remember(turn, { slots });
+  // Earliest first, so that a kill half way through has not put off the wake-up that would mend it.
+  moved.sort((a, b) => (slots[a] ?? Number.MAX_VALUE) - (slots[b] ?? Number.MAX_VALUE));
   return moved.map((slot) => ({ type: 'arm', slot, at: slots[slot] }));
 }
 

@@ -84,6 +84,7 @@ export function actionsOn(rig: Rig, folder: string): { [Name in ActionName]: (st
     unlock: () => phone.unlock(),
     open: () => rig.tryOpen(),
     kill: () => phone.kill(),
+    killAfter: ({ effects }) => (rig.effectsToLive = effects),
     forceStop: () => phone.forceStop(),
     powerOff: () => phone.powerOff(),
     powerOn: () => phone.powerOn(),

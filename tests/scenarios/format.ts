@@ -4,7 +4,7 @@ import { USUAL_CONDITIONS } from '@/platform/simulated/world';
 import { alarmFieldsSchema, morningSchema, settingsSchema } from '@/store/model';
 import { START } from '../support/rig';
 
-/** The scenario format, which docs/testing.md describes. Every object is strict, so a misspelt key is an error. */
+/** The scenario format, which docs/scenarios.md describes. Every object is strict, so a misspelt key is an error. */
 
 const only = (keys: string[]) => z.strictObject(Object.fromEntries(keys.map((key) => [key, z.unknown().optional()])));
 
@@ -42,6 +42,7 @@ const ACTIONS = {
   unlock: {},
   open: {},
   kill: {},
+  killAfter: { effects: z.int().positive() },
   forceStop: {},
   powerOff: {},
   powerOn: {},

@@ -1,17 +1,19 @@
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { DatabaseSync } from 'node:sqlite';
+import { DatabaseSync, type StatementSync } from 'node:sqlite';
 import type { Database } from '@/store/ports';
 
 /** Real SQLite, behind the store's interface. */
 export function wrapDatabase(sqlite: DatabaseSync, close = () => {}): Database {
+  const prepared = new Map<string, StatementSync>();
+  const prepare = (sql: string) => prepared.get(sql) ?? prepared.set(sql, sqlite.prepare(sql)).get(sql)!;
   return {
-    all: async (sql, params = []) => sqlite.prepare(sql).all(...params) as never,
+    all: async (sql, params = []) => prepare(sql).all(...params) as never,
     async write(statements) {
       sqlite.exec('BEGIN');
       try {
-        for (const { sql, params = [] } of statements) sqlite.prepare(sql).run(...params);
+        for (const { sql, params = [] } of statements) prepare(sql).run(...params);
         sqlite.exec('COMMIT');
       } catch (error) {
         sqlite.exec('ROLLBACK');

@@ -16,6 +16,8 @@ export class Rig {
   readonly phone: SimulatedPhone;
   /** The latest message that the app showed, in any life of its process. */
   message: string | null = null;
+  /** The process dies once it has carried out this many more effects. */
+  effectsToLive = Infinity;
   private running: { platform: Platform; store: AppStore } | null = null;
 
   constructor(
@@ -23,11 +25,13 @@ export class Rig {
     readonly sqlite = new DatabaseSync(':memory:'),
   ) {
     const openDatabase = async () => wrapDatabase(sqlite);
-    this.phone = new SimulatedPhone({ time: Date.parse(START), openDatabase, openDatabaseFrom, ...options });
+    const beforeEffect = () => this.effectsToLive-- === 0 && this.phone.kill();
+    const hooks = { beforeEffect, ...options.hooks };
+    this.phone = new SimulatedPhone({ time: Date.parse(START), openDatabase, openDatabaseFrom, ...options, hooks });
   }
 
   /** The app's store, started afresh if its process has died. Null while the phone keeps the app out of reach. */
-  async tryOpen(): Promise<AppStore | null> {
+  start(): AppStore | null {
     const platform = this.phone.open();
     if (!platform) return null;
     if (this.running?.platform !== platform) {
@@ -36,8 +40,14 @@ export class Rig {
       this.running = { platform, store };
       void store.dispatch(start());
     }
-    await this.wait(0);
     return this.running.store;
+  }
+
+  /** As `start`, once the store has loaded. */
+  async tryOpen(): Promise<AppStore | null> {
+    const store = this.start();
+    if (store) await this.wait(0);
+    return store;
   }
 
   async open(): Promise<AppStore> {
