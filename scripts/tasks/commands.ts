@@ -14,6 +14,8 @@ export const COMMANDS: Record<string, Command> = {
   screenshots: { run: script('scripts/web/screenshots.ts'), needs: ['chromium'] },
   scenario: { run: script('tests/scenarios/cli.ts'), takesFiles: true },
   bench: { run: script('bench/cli.ts') },
+  soak: { run: script('tests/soak/cli.ts') },
+  mutate: { run: script('tests/mutation/cli.ts') },
   format: { run: ['prettier', '--write', '--log-level=warn', '.'] },
   'kotlin:format': { run: script('tests/jvm/kotlin/ktlint.ts', '--format'), needs: ['java', 'maven'] },
   'kotlin:names': { run: script('tests/jvm/kotlin/check.ts', '--update'), needs: ['java', 'maven'] },
