@@ -8,6 +8,7 @@ import { start } from '@/store/start';
 
 import { App } from './App';
 import { LockScreenApp } from './LockScreenApp';
+import { useAsLockScreen, useIsLockScreenOpen } from './lockScreens';
 
 // Android's two Activities share one JavaScript runtime, which outlives them both, and so they share one store.
 const store = createStore(createAndroidPlatform());
@@ -15,6 +16,7 @@ void store.dispatch(start());
 
 /** RingingActivity asks for this by name. The native side closes it when the ring ends. */
 function LockScreenRoot(): ReactNode {
+  useAsLockScreen();
   return <LockScreenApp store={store} />;
 }
 AppRegistry.registerComponent('ringing', () => LockScreenRoot);
@@ -26,9 +28,10 @@ AppRegistry.registerComponent('ringing', () => LockScreenRoot);
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 export default function Root(): ReactNode {
+  const covered = useIsLockScreenOpen();
   return (
     <SafeAreaInsetsContext value={NO_INSETS}>
-      <App store={store} />
+      <App store={store} covered={covered} />
     </SafeAreaInsetsContext>
   );
 }

@@ -41,6 +41,20 @@ export function useRelease(text: string): void {
     assert(app.words().includes('Dismissed: 1'));
   });
 
+  test('a sheet that was left open comes back only once the Activity over the lock screen has gone', async () => {
+    const { app, open, show, sleep } = await withAlarm();
+    const sheetShows = () => app.words().some((word) => word.startsWith('Require NFC to dismiss'));
+    await app.press('Alarm options');
+    await sleep(at('07:00'));
+    const lockScreen = open('ringing');
+    await show();
+    await lockScreen.press('Snooze');
+    assert(!sheetShows());
+    lockScreen.close();
+    await show();
+    assert(sheetShows());
+  });
+
   test('a request for an alarm is carried out while the app is behind the lock screen, and gets no frame', async () => {
     const { phone, bridge, open, settle } = startProcess(script);
     const extras = { 'android.intent.extra.alarm.HOUR': 6, 'android.intent.extra.alarm.MINUTES': 30 };
