@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, globSync, mkdtempSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
+import { compileEarly } from './compileEarly';
 import { addServiceWorker } from './offline';
 import { copyRelocatable } from './relocate';
 
@@ -16,7 +17,7 @@ const INPUTS = ['{src,assets,public,scripts/web}/**/*.*', '*.{ts,js,json}'];
 export const buildFolder = (name: string): string => resolve(process.env.BUILD_DIR ?? 'build', name);
 
 /** Exports the app as a static site into `folder`, replacing what is there. */
-export function exportWeb(build: Build, folder: string): void {
+export function exportWeb(build: Build, folder: string, env: Record<string, string> = {}): void {
   const exported = mkdtempSync(join(tmpdir(), 'alarm-web-'));
   try {
     const { status } = spawnSync(
@@ -24,12 +25,13 @@ export function exportWeb(build: Build, folder: string): void {
       [require.resolve('expo/bin/cli'), 'export', '--platform', 'web', '--output-dir', exported],
       {
         stdio: ['ignore', 'inherit', 'inherit'],
-        env: { ...process.env, SIMULATED_PHONE: build === 'simulated' ? '1' : '' },
+        env: { ...process.env, ...env, SIMULATED_PHONE: build === 'simulated' ? '1' : '' },
       },
     );
     if (status !== 0) throw new Error('The web build failed, for the reason above.');
     rmSync(folder, { recursive: true, force: true });
     copyRelocatable(exported, folder);
+    compileEarly(folder);
     if (build === 'site') addServiceWorker(folder);
   } finally {
     rmSync(exported, { recursive: true, force: true });
