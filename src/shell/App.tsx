@@ -16,22 +16,28 @@ import { RingingLayer, useIsRinging } from './RingingLayer';
 import { useStatusIcons } from './useStatusIcons';
 import { Failed, Loading } from './waiting';
 
-export function App({ store }: { store: AppStore }): ReactNode {
+interface Props {
+  store: AppStore;
+  /** The ringing Activity lies over this one, and would be given any sheet that opened now. */
+  covered?: boolean;
+}
+
+export function App({ store, covered = false }: Props): ReactNode {
   return (
     <Providers store={store}>
-      <Layers />
+      <Layers covered={covered} />
     </Providers>
   );
 }
 
 /** The screens stay mounted during a ring, so that a draft outlives it, but no finger, key or screen reader reaches them. */
-function Layers(): ReactNode {
+function Layers({ covered }: { covered: boolean }): ReactNode {
   const { colors, dark } = useTheme();
   const ringing = useIsRinging();
   useStatusIcons(dark || ringing);
   return (
     <View style={[styles.fill, { backgroundColor: colors.ground }]}>
-      <OverlayProvider hidden={ringing} floating={<Messages place="top" />}>
+      <OverlayProvider hidden={ringing || covered} floating={<Messages />}>
         <Concealed hidden={ringing}>
           <CrashGuard>
             <Screens />

@@ -20,7 +20,7 @@ import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-const page = ({ children }: { children: ReactNode }): ReactElement => <Page messages="bottom">{children}</Page>;
+const page = ({ children }: { children: ReactNode }): ReactElement => <Page kind="stack">{children}</Page>;
 
 export function Navigation(): ReactNode {
   const { colors, dark } = useTheme();

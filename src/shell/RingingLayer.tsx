@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { RingingScreen } from '@/features/ringing/RingingScreen';
 import { useAppSelector } from '@/store/hooks';
 import { selectOnScreen } from '@/store/ringing/selectors';
+import { FloatingTop } from '@/ui/Floating';
 import { palettes } from '@/ui/palette';
 import { ThemeProvider } from '@/ui/ThemeProvider';
 import { useBack } from '@/ui/useBack';
@@ -24,7 +25,11 @@ export function RingingLayer(): ReactNode {
     <ThemeProvider scheme="night">
       <View style={styles.layer}>
         {ringing && <RingingScreen />}
-        {ringing && <Messages place="top" undo={false} />}
+        {ringing && (
+          <FloatingTop>
+            <Messages undo={false} />
+          </FloatingTop>
+        )}
       </View>
     </ThemeProvider>
   );

@@ -9,7 +9,7 @@ import { TabBar } from '@/ui/TabBar';
 import { FaultBanner } from './FaultBanner';
 import { tabBackBehavior } from './history';
 import { Later } from './Later';
-import { Page } from './Page';
+import { Page, PageMessages } from './Page';
 import type { StackRoutes, TabRoutes } from './routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -31,9 +31,7 @@ export function Tabs({ onRegisterTag }: Props): ReactNode {
       screenOptions={{ headerShown: false }}
       backBehavior={tabBackBehavior}
       tabBar={bar}
-      screenLayout={({ route, children }) => (
-        <Page messages={route.name === 'Alarms' ? 'besideFab' : 'aboveTabs'}>{children}</Page>
-      )}
+      screenLayout={({ route, children }) => <Page kind={route.name === 'Alarms' ? 'list' : 'tab'}>{children}</Page>}
     >
       <Tab.Screen name="Alarms">
         {({ route }) => <AlarmsTab requestedId={route.params?.alarmId} onRegisterTag={onRegisterTag} />}
@@ -73,7 +71,12 @@ function AlarmsTab({ requestedId, onRegisterTag }: Props & { requestedId?: strin
   const pickSound = useCallback((alarmId: string) => navigation.navigate('Sound', { alarmId }), [navigation]);
   return (
     <>
-      <AlarmsScreen requestedId={requestedId} onOpenOptions={setOptionsId} onPickSound={pickSound} />
+      <AlarmsScreen
+        requestedId={requestedId}
+        messages={<PageMessages />}
+        onOpenOptions={setOptionsId}
+        onPickSound={pickSound}
+      />
       {optionsId !== null && (
         <Later>
           {({ OptionsSheet }) => (

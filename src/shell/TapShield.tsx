@@ -1,6 +1,8 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { afterMoment } from '@/ui/afterMoment';
+
 import { useIsRinging } from './RingingLayer';
 
 const DOUBLE_TAP_MS = 400;
@@ -12,8 +14,7 @@ export function TapShield(): ReactNode {
   if (ringing && !up) setUp(true);
   useEffect(() => {
     if (ringing || !up) return;
-    const timer = setTimeout(() => setUp(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
+    return afterMoment(DOUBLE_TAP_MS, () => setUp(false));
   }, [ringing, up]);
   return up && <View collapsable={false} style={StyleSheet.absoluteFill} />;
 }

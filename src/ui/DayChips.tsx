@@ -22,7 +22,13 @@ export function DayChips({ label, days, firstDay, onChange, dimmed }: Props): Re
   const face = (day: number): ReactNode => {
     const on = days.includes(day);
     return (
-      <View style={[styles.face, on && { backgroundColor: colors.well }]}>
+      <View
+        style={[
+          styles.face,
+          on && { backgroundColor: colors.well },
+          onChange && [styles.live, { borderColor: colors.line }],
+        ]}
+      >
         <Text variant={on ? 'label' : 'caption'} maxScale={1.5} color={on && !dimmed ? 'days' : 'muted'}>
           {dayName(day).charAt(0)}
         </Text>
@@ -72,5 +78,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.control,
   },
+  live: { minHeight: 40, borderWidth: 1 },
   mark: { position: 'absolute', bottom: 0, width: 12, height: 2 },
 });

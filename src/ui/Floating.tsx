@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { size } from './tokens';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { size, space } from './tokens';
 
 /** Lies over its parent, as wide as a screen's content. Taps beside its children pass through. */
 export function Floating({ style, children }: { style?: StyleProp<ViewStyle>; children: ReactNode }): ReactNode {
@@ -9,6 +10,12 @@ export function Floating({ style, children }: { style?: StyleProp<ViewStyle>; ch
       <View style={[styles.column, style]}>{children}</View>
     </View>
   );
+}
+
+/** For messages over whatever has its main button at the bottom. */
+export function FloatingTop({ children }: { children: ReactNode }): ReactNode {
+  const { top } = useSafeAreaInsets();
+  return <Floating style={{ padding: space.sm, paddingTop: top + space.sm }}>{children}</Floating>;
 }
 
 const styles = StyleSheet.create({

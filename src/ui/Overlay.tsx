@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useRef, type ComponentRef, type ReactNode } from 'react';
 import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Floating, FloatingTop } from './Floating';
 import { useOverlay } from './OverlayProvider';
 import { useTheme } from './ThemeProvider';
 import { duration, radius, space } from './tokens';
@@ -13,6 +14,8 @@ interface Props {
   onClose: () => void;
   /** Against the bottom edge, rather than centred. */
   docked: boolean;
+  /** Out of sight for now. It comes back scrolled as it was. */
+  hidden?: boolean;
   maxWidth: number;
   header: ReactNode;
   footer: ReactNode;
@@ -20,9 +23,11 @@ interface Props {
 }
 
 /** What Dialog and Sheet share: a panel over a scrim, whose middle scrolls. */
-export function Overlay({ label, onClose, docked, maxWidth, header, footer, children }: Props): ReactNode {
+export function Overlay({ label, onClose, docked, maxWidth, header, footer, children, ...props }: Props): ReactNode {
   const { colors } = useTheme();
-  const { hidden, floating } = useOverlay();
+  const { hidden, floating } = useOverlay(!!props.hidden);
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  const scrolled = useRef(0);
   const insets = useSafeAreaInsets();
   const translateY = useGlide(0, duration.enter, docked ? 96 : space.lg);
   const shape = docked ? [styles.docked, { paddingBottom: insets.bottom }] : { marginBottom: insets.bottom + space.lg };
@@ -37,16 +42,27 @@ export function Overlay({ label, onClose, docked, maxWidth, header, footer, chil
               style={[styles.panel, shape, { maxWidth, backgroundColor: colors.card, transform: [{ translateY }] }]}
             >
               {header}
-              <ScrollView keyboardShouldPersistTaps="handled" style={styles.body}>
-                {children}
-              </ScrollView>
+              <View style={styles.shrinking}>
+                <ScrollView
+                  ref={scroller}
+                  keyboardShouldPersistTaps="handled"
+                  scrollEventThrottle={16}
+                  onScroll={({ nativeEvent }) => void (scrolled.current = nativeEvent.contentOffset.y)}
+                  onLayout={() => scroller.current?.scrollTo({ y: scrolled.current, animated: false })}
+                  style={styles.body}
+                >
+                  {children}
+                </ScrollView>
+                {/* A sheet can fill the screen, so messages go between its title and its button. */}
+                {!!header && <Floating style={styles.messages}>{floating}</Floating>}
+              </View>
               {footer}
             </Animated.View>
             {/* After the panel, so that the focus starts there. */}
             <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
           </View>
         </KeyboardAvoidingView>
-        {floating}
+        {!header && <FloatingTop>{floating}</FloatingTop>}
       </GestureHandlerRootView>
     </Modal>
   );
@@ -59,5 +75,7 @@ const styles = StyleSheet.create({
   middle: { justifyContent: 'center', paddingHorizontal: space.lg },
   panel: { zIndex: 1, width: '100%', flexShrink: 1, borderRadius: radius.sheet, overflow: 'hidden' },
   docked: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  shrinking: { flexShrink: 1 },
+  messages: { justifyContent: 'flex-end', padding: space.sm },
   body: { flexGrow: 0 },
 });

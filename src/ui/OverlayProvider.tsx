@@ -19,15 +19,16 @@ export function OverlayProvider({ hidden, floating, children }: Props & { childr
   return <OverlayContext value={{ hidden, floating, open, setOpen }}>{children}</OverlayContext>;
 }
 
-/** Counts the caller as an open overlay. */
-export function useOverlay(): Props {
+/** Counts the caller as an open overlay, unless it is `away` for now. */
+export function useOverlay(away: boolean): Props {
   const id = useId();
   const { hidden, floating, open, setOpen } = useContext(OverlayContext);
   useEffect(() => {
+    if (away) return;
     setOpen((ids) => [...ids, id]);
     return () => setOpen((ids) => ids.filter((other) => other !== id));
-  }, [id, setOpen]);
-  return { hidden, floating: open.at(-1) === id && floating };
+  }, [away, id, setOpen]);
+  return { hidden: hidden || away, floating: open.at(-1) === id && floating };
 }
 
 /** Whether a sheet, a dialog or whatever hid them lies over the screens. */

@@ -2,7 +2,6 @@ import { mdiChevronRight } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { textWidth } from './fonts';
-import { Icon } from './Icon';
 import { RowContent, rowLabel, rowStyle, type RowContentProps } from './RowContent';
 import { space } from './tokens';
 import { Touchable } from './Touchable';
@@ -20,8 +19,7 @@ export function Row({ onPress, disabled, trailing, ...content }: Props): ReactNo
     <View style={styles.line}>
       {onPress ? (
         <Touchable label={rowLabel(content)} onPress={onPress} disabled={disabled} style={style}>
-          <RowContent {...content} />
-          {!trailing && <Icon path={mdiChevronRight} size={20} />}
+          <RowContent {...content} chevron={trailing ? undefined : mdiChevronRight} />
         </Touchable>
       ) : (
         <View style={style}>

@@ -15,7 +15,14 @@ export interface RowContentProps {
 }
 
 /** What every kind of row shows. The value drops under the label when the two do not fit. */
-export function RowContent({ label, icon, iconColor, hint, value }: RowContentProps): ReactNode {
+export function RowContent({
+  label,
+  icon,
+  iconColor,
+  hint,
+  value,
+  chevron,
+}: RowContentProps & { chevron?: string }): ReactNode {
   return (
     <>
       {icon && <Icon path={icon} color={iconColor} />}
@@ -34,6 +41,11 @@ export function RowContent({ label, icon, iconColor, hint, value }: RowContentPr
           </Text>
         )}
       </View>
+      {chevron && (
+        <View style={!!value && !!hint && styles.besideValue}>
+          <Icon path={chevron} size={20} />
+        </View>
+      )}
     </>
   );
 }
@@ -47,6 +59,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.md,
   },
+  besideValue: { alignSelf: 'flex-start', paddingTop: 2 },
   text: { maxWidth: '100%' },
 });
 

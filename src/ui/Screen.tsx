@@ -14,12 +14,14 @@ interface Props {
   actions?: ReactNode;
   /** False when the content is a list that scrolls itself: it then gets the full height and no padding. */
   scroll?: boolean;
+  /** Such a list gets the full width too, so that a mouse wheel works beside it. It keeps its rows in `column`. */
+  wide?: boolean;
   /** True above the tab bar, which already clears the system's bottom bar. */
   inTabs?: boolean;
   children: ReactNode;
 }
 
-export function Screen({ title, onBack, actions, scroll = true, inTabs, children }: Props): ReactNode {
+export function Screen({ title, onBack, actions, scroll = true, wide, inTabs, children }: Props): ReactNode {
   const { colors } = useTheme();
   const { top, left, right, bottom } = useSafeAreaInsets();
   const safe = { paddingTop: top, paddingLeft: left, paddingRight: right, paddingBottom: inTabs ? 0 : bottom };
@@ -27,7 +29,7 @@ export function Screen({ title, onBack, actions, scroll = true, inTabs, children
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.ground }]}>
       <View role="main" style={[styles.fill, safe]}>
         {!!title && (
-          <View style={[styles.column, styles.header]}>
+          <View style={[column, styles.header]}>
             {onBack && <IconButton icon={mdiArrowLeft} ink="text" label="Back" onPress={onBack} />}
             <Text
               role="heading"
@@ -42,20 +44,21 @@ export function Screen({ title, onBack, actions, scroll = true, inTabs, children
           </View>
         )}
         {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.column, styles.content]}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[column, styles.content]}>
             {children}
           </ScrollView>
         ) : (
-          <View style={[styles.column, styles.fill]}>{children}</View>
+          <View style={[!wide && column, styles.fill]}>{children}</View>
         )}
       </View>
     </KeyboardAvoidingView>
   );
 }
 
+export const { column } = StyleSheet.create({ column: { width: '100%', maxWidth: size.content, alignSelf: 'center' } });
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  column: { width: '100%', maxWidth: size.content, alignSelf: 'center' },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: 64, padding: space.sm },
   title: { paddingStart: space.lg },
   content: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.sm, paddingBottom: space.xl },

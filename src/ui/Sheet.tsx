@@ -13,13 +13,15 @@ interface Props {
   title: string;
   subtitle?: string;
   onClose: () => void;
+  /** Out of sight for now, as during a detour to another screen. */
+  hidden?: boolean;
   /** Stays in view under the scrolling content. */
   action?: Action;
   children: ReactNode;
 }
 
 /** Open for as long as it is rendered. Its content has no padding, to suit rows. */
-export function Sheet({ title, subtitle, onClose, action, children }: Props): ReactNode {
+export function Sheet({ title, subtitle, onClose, hidden, action, children }: Props): ReactNode {
   const { width } = useWindowDimensions();
   const header = (
     <>
@@ -51,6 +53,7 @@ export function Sheet({ title, subtitle, onClose, action, children }: Props): Re
     <Overlay
       label={title}
       onClose={onClose}
+      hidden={hidden}
       docked={width <= size.content}
       maxWidth={size.content}
       header={header}

@@ -11,8 +11,9 @@ const dark = {
   warning: '#FFD15C',
   warningSoft: '#3A2F12',
   success: '#7FD9A0',
-  inverse: '#F4F2EC',
-  onInverse: '#17181B',
+  // A white snackbar would dazzle someone setting an alarm in the dark.
+  inverse: '#43474F',
+  onInverse: '#F4F2EC',
   scrim: '#000000B3',
 };
 

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Animated, Easing, Platform } from 'react-native';
+import { afterMoment } from './afterMoment';
 
 /** A value that eases to `target` whenever that changes, for transforms and opacity. */
 export function useGlide(target: number, duration: number, from = target): Animated.Value {
@@ -13,9 +14,9 @@ export function useGlide(target: number, duration: number, from = target): Anima
     });
     glide.start();
     // In a browser the glide goes by the date, and would stall half way if the clock were set back.
-    const end = setTimeout(() => value.setValue(target), duration + 100);
+    const cancelEnd = afterMoment(duration + 100, () => value.setValue(target));
     return () => {
-      clearTimeout(end);
+      cancelEnd();
       glide.stop();
     };
   }, [value, target, duration]);

@@ -20,9 +20,11 @@ export async function swipe(target: Locator, { dx = 0, dy = 0, x = 0.5, y = 0.5 
 }
 
 /** Fails on anything that axe rates serious or critical. It looks again for a while, since text fades in. */
-export async function expectAccessible(page: Page) {
+export async function expectAccessible(page: Page, only?: string) {
   const faults = async () => {
-    const { violations } = await new AxeBuilder({ page }).analyze();
+    // The page has no frames, so axe needs no second tab; and describing what passed is most of its work.
+    const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+    const { violations } = await (only ? axe.withRules(only) : axe).analyze();
     return violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`));

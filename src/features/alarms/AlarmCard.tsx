@@ -7,6 +7,7 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import type { AlarmFields } from '@/store/model';
 import { Card } from '@/ui/Card';
 import { clockFace } from '@/ui/clockFace';
+import { column } from '@/ui/Screen';
 import { space } from '@/ui/tokens';
 
 import { CardFace } from './CardFace';
@@ -34,7 +35,7 @@ export const AlarmCard = memo(function AlarmCard({ id, open, actions }: Props): 
   const remove = (): void => actions.remove(id);
 
   return (
-    <View testID="alarm-card" style={styles.place}>
+    <View testID="alarm-card" style={[column, styles.place]}>
       <Swipe onCopy={copy} onDelete={remove}>
         <Card role="group" aria-label={title}>
           <CardFace

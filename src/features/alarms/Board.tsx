@@ -15,6 +15,7 @@ import { Text } from '@/ui/Text';
 import { ThemeProvider, useTheme } from '@/ui/ThemeProvider';
 import { radius, space } from '@/ui/tokens';
 
+import { BoardClock } from './BoardClock';
 import { BoardNotes } from './BoardNotes';
 import { useWhen } from './useWhen';
 
@@ -42,16 +43,23 @@ function selectComing(state: RootState): Coming | undefined {
 }
 
 /** Answers "when, and will it?". */
-export function Board(): ReactNode {
+export function Board({ empty }: { empty?: boolean }): ReactNode {
   return (
     <ThemeProvider scheme="night">
-      <Panel />
+      <Panel>
+        {empty ? <BoardClock /> : <NextRing />}
+        <BoardNotes empty={empty} />
+      </Panel>
     </ThemeProvider>
   );
 }
 
-function Panel(): ReactNode {
+function Panel({ children }: { children: ReactNode }): ReactNode {
   const { colors } = useTheme();
+  return <View style={[styles.board, { backgroundColor: colors.ground, borderColor: colors.line }]}>{children}</View>;
+}
+
+function NextRing(): ReactNode {
   const { today, hour24, dateOf, clockAt } = useWhen();
   const coming = useAppSelector(selectComing, shallowEqual);
   const now = useAppSelector((state) => state.session.now);
@@ -69,22 +77,19 @@ function Panel(): ReactNode {
   const ink = allowed ? 'accentText' : 'warning';
 
   return (
-    <View style={[styles.board, { backgroundColor: colors.ground, borderColor: colors.line }]}>
-      <View style={styles.next}>
-        <View style={styles.words}>
-          <Text role="heading" aria-level={1} variant="overline" color="muted">
-            {coming?.heading ?? 'Next alarm'}
-          </Text>
-          <Text variant="headline" color={coming ? ink : 'text'}>
-            {headline}
-          </Text>
-          <Text variant="caption" color="muted" numberOfLines={1}>
-            {caption}
-          </Text>
-        </View>
-        {coming && <FlapClock {...clockAt(coming.at)} hour24={hour24} size={36} />}
+    <View style={styles.next}>
+      <View style={styles.words}>
+        <Text role="heading" aria-level={1} variant="overline" color="muted">
+          {coming?.heading ?? 'Next alarm'}
+        </Text>
+        <Text variant="headline" color={coming ? ink : 'text'}>
+          {headline}
+        </Text>
+        <Text variant="caption" color="muted" numberOfLines={1}>
+          {caption}
+        </Text>
       </View>
-      <BoardNotes />
+      {coming && <FlapClock {...clockAt(coming.at)} hour24={hour24} size={36} />}
     </View>
   );
 }

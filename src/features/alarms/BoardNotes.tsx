@@ -14,8 +14,6 @@ import { space } from '@/ui/tokens';
 
 import { useWhen } from './useWhen';
 
-export const ONLY_WHILE_OPEN = 'Rings only while this tab is open';
-
 function selectCanScanEarly({ status, session, phone, settings }: RootState): boolean {
   if (!settings.noticeBefore) return false;
   if (!status?.upcoming?.needsTag || status.occurrences.length > 0 || phone.nfc !== 'on') return false;
@@ -23,7 +21,7 @@ function selectCanScanEarly({ status, session, phone, settings }: RootState): bo
 }
 
 /** The lines at the foot of the board: whatever changes how the next ring goes. */
-export function BoardNotes(): ReactNode {
+export function BoardNotes({ empty }: { empty?: boolean }): ReactNode {
   const { today } = useWhen();
   const { pausedUntil, awayUntil } = useAppSelector((state) => state.settings);
   const { soundNeedsTap, lacks } = useAppSelector((state) => state.phone);
@@ -42,10 +40,10 @@ export function BoardNotes(): ReactNode {
       )}
       {canScanEarly && <Note icon={mdiNfcVariant} text="Up already? Scan your tag to end it now" />}
       {/* One takes the other's line, so that the first tap moves nothing under the finger. */}
-      {soundNeedsTap ? (
+      {soundNeedsTap && !empty ? (
         <Note icon={mdiGestureTap} ink="warning" text="Tap anywhere to turn the sound on" />
       ) : (
-        lacks.includes('ringsWhenClosed') && <Note icon={mdiTab} text={ONLY_WHILE_OPEN} />
+        lacks.includes('ringsWhenClosed') && <Note icon={mdiTab} text="Rings only while this tab is open" />
       )}
     </>
   );

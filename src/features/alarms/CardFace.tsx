@@ -62,7 +62,9 @@ export function CardFace({ alarm, title, open, onEdit, onToggle, onOpenOptions, 
             ))}
           </View>
         </Touchable>
-        <Switch key={alarm.id} label={title} value={enabled} onChange={(on) => onEdit({ enabled: on })} />
+        <View style={styles.besideTime}>
+          <Switch key={alarm.id} label={title} value={enabled} onChange={(on) => onEdit({ enabled: on })} />
+        </View>
       </View>
       <View style={[styles.row, styles.volume]}>
         <Icon path={volume > 0 ? mdiVolumeHigh : mdiVolumeOff} size={20} />
@@ -85,6 +87,8 @@ const styles = StyleSheet.create({
   face: { padding: space.sm, paddingBottom: space.xs },
   row: { flexDirection: 'row', alignItems: 'center' },
   summary: { flex: 1, paddingHorizontal: space.sm },
+  // Centred, it would slide away from the finger whenever a badge wrapped.
+  besideTime: { alignSelf: 'flex-start', paddingTop: space.xs },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: space.xs },
   name: { maxWidth: '100%' },
   volume: { paddingStart: space.sm, gap: space.xs },

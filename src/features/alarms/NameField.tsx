@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
+import { titleOf } from '@/engine/words';
 import { SCAN_FIRST } from '@/store/alarms/thunks';
 import { useAppSelector } from '@/store/hooks';
 import { LIMITS, type Alarm } from '@/store/model';
@@ -25,6 +26,7 @@ export function NameField({ alarm, draft }: { alarm: Alarm; draft: NameDraft }):
     <TextField
       label="Name"
       value={text}
+      placeholder={titleOf('')}
       hint={guarded ? SCAN_FIRST : limit}
       readOnly={guarded}
       autoComplete="off"

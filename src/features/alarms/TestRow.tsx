@@ -11,22 +11,19 @@ import { askEngine } from '@/store/ringing/thunks';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/Row';
 
-import { useWhen } from './useWhen';
-
 /** The alarm's test while there is one, and otherwise, given `onStart`, the way to start one. */
 export function TestRow({ alarmId, onStart }: { alarmId: string; onStart?: () => void }): ReactNode {
   const test = useAppSelector((state) =>
     selectOccurrences(state).find((each) => each.test && each.alarmId === alarmId),
   );
   if (test) return <Countdown key={test.id} test={test} />;
-  const hint = `Rings in ${TEST_DELAY / SECOND} s, and is not counted`;
+  const hint = `A real ring after ${TEST_DELAY / SECOND} s, not counted`;
   return onStart && <Row icon={mdiBellRingOutline} label="Test this alarm" hint={hint} onPress={onStart} />;
 }
 
 function Countdown({ test }: { test: OccurrenceView }): ReactNode {
   const dispatch = useAppDispatch();
   const { clock } = usePlatform();
-  const { timeOf } = useWhen();
   const canLock = useAppSelector((state) => !state.phone.lacks.includes('ringsWhenClosed'));
   const [now, setNow] = useState(() => clock.now());
   const counting = test.phase === 'waiting';
@@ -41,9 +38,7 @@ function Countdown({ test }: { test: OccurrenceView }): ReactNode {
     return () => stop();
   }, [clock, counting]);
 
-  let label = 'Test under way';
-  if (counting) label = `Test rings in ${Math.max(1, Math.round((test.until - now) / SECOND))} s`;
-  if (test.phase === 'snoozed') label = `Test snoozed until ${timeOf(test.until)}`;
+  const label = counting ? `Test rings in ${Math.max(1, Math.round((test.until - now) / SECOND))} s` : 'Test under way';
   const cancel = (): void => void dispatch(askEngine({ type: 'dismiss', occurrenceId: test.id }));
   return (
     <Row

@@ -2,6 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import { Platform, type LayoutChangeEvent } from 'react-native';
 
+import { afterMoment } from '@/ui/afterMoment';
 import { space } from '@/ui/tokens';
 
 import { keepReadingOrder } from './readingOrder';
@@ -39,7 +40,10 @@ export function useOpenCard(requestedId: string | undefined): OpenCard {
   const toggle = useCallback((id: string) => {
     // A card that closes above it would otherwise pull it up by a screen's height.
     const top = (placeOf(listRef.current, id) ?? 0) - offsetOf(listRef.current);
-    setLast((before) => ({ id, top, open: !(before?.open && before.id === id) }));
+    setLast((before) =>
+      // One that is closed from its foot would otherwise end up above the screen.
+      before?.open && before.id === id ? { id, top: Math.max(top, 0), open: false } : { id, top, open: true },
+    );
   }, []);
 
   const [answeredId, setAnsweredId] = useState<string>();
@@ -49,7 +53,7 @@ export function useOpenCard(requestedId: string | undefined): OpenCard {
   }
 
   const pin = useRef<Pin | null>(null);
-  const settling = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const cancelUnpin = useRef(() => {});
   const unpin = useCallback(() => void (pin.current = null), []);
   const onListLayout = useCallback(() => {
     keepReadingOrder(listRef.current?.getScrollableNode());
@@ -57,8 +61,8 @@ export function useOpenCard(requestedId: string | undefined): OpenCard {
     hold(listRef.current, pin.current);
     // On Android the scroll view has its new height only from the next frame.
     requestAnimationFrame(() => hold(listRef.current, pin.current));
-    clearTimeout(settling.current);
-    settling.current = setTimeout(unpin, SETTLE_MS);
+    cancelUnpin.current();
+    cancelUnpin.current = afterMoment(SETTLE_MS, unpin);
   }, [unpin]);
   useLayoutEffect(() => {
     pin.current = last;

@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 
 import { CHANNELS, type Channel } from '@/engine/plan';
 import { useAppSelector } from '@/store/hooks';
-import { Icon } from '@/ui/Icon';
 import { RadioRow } from '@/ui/RadioRow';
 import { RowContent, rowLabel, rowStyle } from '@/ui/RowContent';
 import { Touchable } from '@/ui/Touchable';
@@ -31,8 +30,7 @@ export function ChannelOption({ draft, onChange }: DraftProps): ReactNode {
   return (
     <>
       <Touchable label={rowLabel(row)} aria-expanded={open} onPress={() => setOpen(!open)} style={rowStyle}>
-        <RowContent icon={mdiTuneVariant} {...row} />
-        <Icon path={open ? mdiChevronUp : mdiChevronDown} />
+        <RowContent icon={mdiTuneVariant} {...row} chevron={open ? mdiChevronUp : mdiChevronDown} />
       </Touchable>
       {open && (
         <Indent role="radiogroup" aria-label={row.label}>

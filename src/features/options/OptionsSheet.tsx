@@ -40,7 +40,7 @@ export function OptionsSheet({ alarmId, onClose, hidden, onRegisterTag }: Props)
   // Only the changes are kept, so that Done undoes nothing that happened to the alarm meanwhile.
   const [changes, setChanges] = useState<Changes>({});
   const [asking, setAsking] = useState(false);
-  if (!alarm || hidden) return null;
+  if (!alarm) return null;
 
   const changed = differs(alarm, changes);
   const onChange = (more: Changes): void => setChanges((before) => ({ ...before, ...more }));
@@ -59,6 +59,7 @@ export function OptionsSheet({ alarmId, onClose, hidden, onRegisterTag }: Props)
       <Sheet
         title="Alarm options"
         subtitle={alarmTitle(alarm, hour24)}
+        hidden={hidden}
         action={guarded ? undefined : { label: 'Done', onPress: save }}
         onClose={changed ? () => setAsking(true) : onClose}
       >
@@ -88,7 +89,7 @@ export function OptionsSheet({ alarmId, onClose, hidden, onRegisterTag }: Props)
           </>
         )}
       </Sheet>
-      {asking && (
+      {asking && !hidden && (
         <Dialog
           title="Discard changes?"
           message="Your changes to this alarm’s options are not saved."

@@ -15,7 +15,7 @@ import { snoozesLeftText } from './words';
 /** Snooze; or in its place, why there is none, or a stay-up check's countdown. */
 export function BottomBar({ occurrence, disabled, onAction }: LayoutProps): ReactNode {
   const { colors } = useTheme();
-  const { phase, until, actions, snoozeMinutes, snoozesLeft } = occurrence;
+  const { phase, until, test, actions, snoozeMinutes, snoozesLeft } = occurrence;
   if (!actions.includes('snooze')) {
     return (
       <View style={[styles.bar, styles.plain, { borderColor: colors.line }]}>
@@ -23,7 +23,7 @@ export function BottomBar({ occurrence, disabled, onAction }: LayoutProps): Reac
           <Countdown until={until} />
         ) : (
           <Text variant="headline" maxScale={1.5} color="muted" center>
-            {snoozesLeftText(0)}
+            {test ? 'A test has no snooze' : snoozesLeftText(0)}
           </Text>
         )}
       </View>
@@ -42,7 +42,7 @@ export function BottomBar({ occurrence, disabled, onAction }: LayoutProps): Reac
         {words}
       </Text>
       {left && (
-        <Text variant="caption" color="muted" center>
+        <Text variant="caption" maxScale={1.3} color="muted" center>
           {left}
         </Text>
       )}

@@ -58,15 +58,20 @@ function Today(): ReactNode {
   );
 }
 
-function Dismiss({ occurrence, disabled, onAction }: LayoutProps): ReactNode {
+function Dismiss({ occurrence, height, disabled, onAction }: LayoutProps): ReactNode {
   const { colors } = useTheme();
   const label = occurrence.phase === 'checking' ? 'I am up' : 'Dismiss';
   const control = { label, disabled, onPress: () => onAction('dismiss') };
   // A test of a tag alarm takes either, and the tag leads.
   if (occurrence.route.length > 0) return <RingButton tonal {...control} />;
+  const across = height < ROOMY ? 144 : 168;
   return (
-    <Touchable {...control} ink="onAccent" style={[styles.disc, { backgroundColor: colors.accent }]}>
-      <Text variant="headline" maxScale={1.4} color="onAccent" center>
+    <Touchable
+      {...control}
+      ink="onAccent"
+      style={[styles.disc, { width: across, height: across, backgroundColor: colors.accent }]}
+    >
+      <Text variant="display" maxScale={1.1} color="onAccent" center>
         {label}
       </Text>
     </Touchable>
@@ -80,5 +85,5 @@ const styles = StyleSheet.create({
   heading: { flexShrink: 1000, minHeight: 108 },
   controls: { marginTop: space.md, marginBottom: space.lg },
   group: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.md },
-  disc: { width: 136, height: 136, borderRadius: radius.round },
+  disc: { borderRadius: radius.round },
 });

@@ -20,7 +20,7 @@ interface Props {
 /** As large as the words around it allow: stacked if it can be, or else on one line. */
 export function FittedClock({ width, height, onCramped }: Props): ReactNode {
   const marker = useAppSelector((state) => (state.phone.hour24 ? 0 : MARKER));
-  const tallest = Math.min(width / 1.8, height / 5.2) * 2 * LINE + marker;
+  const tallest = Math.min(width / 1.7, height / 4) * 2 * LINE + marker;
   const [room, setRoom] = useState(tallest);
   const oneLine = (room - marker) / LINE;
   const stacked = oneLine / 2 >= LEAST_CLOCK;

@@ -13,7 +13,7 @@ export function RingEnding({ occurrence }: { occurrence: OccurrenceView }): Reac
   const text = endingText(occurrence, formatTime(occurrence.until + clock.offsetAt(occurrence.until), hour24));
   if (text === null) return null;
   return (
-    <Text variant="caption" color="muted" center>
+    <Text variant="caption" maxScale={1.3} color="muted" center>
       {text}
     </Text>
   );

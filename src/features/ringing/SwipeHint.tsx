@@ -1,6 +1,6 @@
 import { mdiChevronDown, mdiChevronUp } from '@mdi/js';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
@@ -16,7 +16,9 @@ interface Props {
   onActivate: () => void;
 }
 
-/** A button for a keyboard or a screen reader. A finger passes through it, or fumbling for the phone would end the ring. */
+const hasMouse = (): boolean => Platform.OS === 'web' && matchMedia('(pointer: fine)').matches;
+
+/** A button for a keyboard, a mouse or a screen reader. A finger passes through it, or fumbling would end the ring. */
 export function SwipeHint({ direction, action, words, detail, disabled, onActivate }: Props): ReactNode {
   const up = direction === 'up';
   const ink = up ? 'accentText' : 'text';
@@ -27,7 +29,7 @@ export function SwipeHint({ direction, action, words, detail, disabled, onActiva
       onPress={onActivate}
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={() => disabled || onActivate()}
-      style={styles.hint}
+      style={[styles.hint, !hasMouse() && styles.untouchable]}
     >
       {up && <Icon path={mdiChevronUp} color={ink} size={40} />}
       <Text variant="headline" maxScale={1.5} color={ink} center>
@@ -43,4 +45,4 @@ export function SwipeHint({ direction, action, words, detail, disabled, onActiva
   );
 }
 
-const styles = StyleSheet.create({ hint: { alignItems: 'center', pointerEvents: 'none' } });
+const styles = StyleSheet.create({ hint: { alignItems: 'center' }, untouchable: { pointerEvents: 'none' } });

@@ -36,6 +36,7 @@ export function TagPrompt({ occurrence, compact }: Props): ReactNode {
   const feedback = useAppSelector((state) => state.status?.feedback);
   const wrong = useIsFresh(feedback?.serial) && feedback?.kind === 'wrongTag';
   const { route, scanned, phase } = occurrence;
+  const wanted = route[scanned] ?? 'Any registered tag';
   const obstacle = obstacleOf(phone);
   const ink = wrong ? 'danger' : 'accentText';
   return (
@@ -46,11 +47,18 @@ export function TagPrompt({ occurrence, compact }: Props): ReactNode {
         </View>
       )}
       <View aria-live="assertive" style={styles.words}>
-        <Text variant={wrong ? 'display' : 'headline'} color={wrong ? 'danger' : 'text'} center style={styles.headline}>
+        <Text
+          variant={wrong ? 'display' : 'headline'}
+          maxScale={wrong ? 1.2 : 1.4}
+          color={wrong ? 'danger' : 'text'}
+          center
+          style={styles.headline}
+        >
           {wrong ? feedback.text : tagInstruction(occurrence, phone.nfc)}
         </Text>
-        <Text variant="title" color="accentText" center>
-          {route[scanned] ?? 'Any registered tag'}
+        <Text variant="headline" maxScale={1.4} color="accentText" center>
+          {/* Bare, the label would read as the name of the wrong tag. */}
+          {wrong ? `Needed: ${wanted}` : wanted}
         </Text>
       </View>
       {phase === 'ringing' && route.length > 1 && <RouteProgress steps={route.length} done={scanned} />}

@@ -41,11 +41,13 @@ export const MorningRow = memo(function MorningRow({ morning }: { morning: Morni
     <Card accessible role="article" style={styles.card}>
       <View style={styles.heading}>
         <Text variant="headline">{timeOf(morning.dueAt)}</Text>
+        <Text variant="label" style={styles.name}>
+          {morning.name}
+        </Text>
         <Text variant="overline" color="muted">
           {relativeDate(dateAt(morning.dueAt, offsetAt), today)}
         </Text>
       </View>
-      {!!morning.name && <Text variant="label">{morning.name}</Text>}
       <View style={styles.outcome}>
         <Icon path={iconOf(morning)} color={missed ? 'danger' : 'muted'} size={20} />
         <View style={styles.words}>
@@ -71,10 +73,10 @@ const styles = StyleSheet.create({
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
+    alignItems: 'baseline',
     columnGap: space.md,
   },
+  name: { flexGrow: 1, maxWidth: '100%' },
   outcome: { flexDirection: 'row', gap: space.sm, marginTop: space.xs },
   words: { flex: 1 },
 });

@@ -8,7 +8,7 @@ import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { dateTitle } from '@/ui/calendar';
 import { Dialog } from '@/ui/Dialog';
-import { Screen } from '@/ui/Screen';
+import { column, Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
@@ -55,7 +55,7 @@ export function StatisticsScreen(): ReactNode {
     </View>
   );
   return (
-    <Screen title="Statistics" actions={<Reset />} scroll={false} inTabs>
+    <Screen title="Statistics" actions={<Reset />} scroll={false} wide inTabs>
       {/* A recycling list would hand a screen reader the mornings out of order. */}
       <FlatList
         data={mornings ?? []}
@@ -67,7 +67,7 @@ export function StatisticsScreen(): ReactNode {
         initialNumToRender={4}
         windowSize={5}
         tabIndex={0}
-        contentContainerStyle={styles.list}
+        contentContainerStyle={[column, styles.list]}
       />
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { button, card, summary } from '../simulated/list';
+import { button, card, summary, top } from '../simulated/list';
 import { expect, test } from '../simulated/phone';
 import { openTab } from '../simulated/ring';
 import { picture } from './camera';
@@ -22,10 +22,14 @@ test('The pictures in the README', async ({ page, phone }) => {
   await button(page, 'Done').tap();
 
   await summary(work).tap();
-  await work.evaluate((open) => open.parentElement.closest('[data-testid]').scrollIntoView());
-  await page.mouse.move(200, 20);
-  await page.mouse.wheel(0, -8);
-  await page.mouse.move(0, 0);
+  await expect(async () => {
+    await work.evaluate((open) => {
+      open.closest('[data-testid]').style.scrollMarginTop = '8px';
+      open.closest('[data-testid]').scrollIntoView();
+    });
+    await picture(page);
+    expect(await top(work)).toBe(8);
+  }).toPass();
   await save('editor', 'light');
 
   await openTab(page, 'Statistics');

@@ -127,6 +127,8 @@ test('the options for getting up are saved, and a route is walked in the order s
   await readTwice(page, phone, 'B');
   await button(page, 'Kitchen').tap();
   await button(page, 'Save').tap();
+  await expect(toggle(page, 'Tag route')).toBeInViewport();
+  await expect(toggle(page, 'Require NFC to dismiss')).not.toBeInViewport();
   await expect(button(page, 'Remove Kitchen from the route')).toBeDisabled();
   await phone.seed({ tags: { C: 'Garage' } });
   await button(page, 'Add Garage to the route').tap();

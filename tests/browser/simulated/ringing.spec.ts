@@ -32,6 +32,7 @@ test('A tag alarm says what is in the way of a scan, and forgets a wrong tag', a
 
   await phone.emitTag('B');
   await expect(words(page, 'Not the right tag')).toBeVisible();
+  await expect(words(page, 'Needed: Bathroom')).toBeVisible();
   await expectAccessible(page);
   await phone.advance(5 * SECOND);
   await expect(words(page, 'Scan your tag to dismiss')).toBeVisible();
@@ -46,23 +47,26 @@ test('A tag alarm says what is in the way of a scan, and forgets a wrong tag', a
   await expect(words(page, 'Rings in full when your call ends')).toBeVisible();
 });
 
-test('A double tap ends one ring, and not the one that takes its place', async ({ phone, page }) => {
-  await page.clock.install();
-  await phone.open({ alarms: [{ name: 'First' }, { name: 'Second' }] });
+test('A double tap ends one ring, and neither the next one nor an alarm under it', async ({ phone, page }) => {
+  await phone.open({ alarms: [{ name: 'First' }, { name: 'Second' }, { time: '09:00' }] });
   await phone.jump();
-  const { x, y, width, height } = await button(page, 'Dismiss').boundingBox();
-  const tap = () => page.touchscreen.tap(x + width / 2, y + height / 2);
-  // The page's timers stand still, so that the two taps are a double tap however busy the machine is.
-  await page.clock.pauseAt(Date.now() + 60 * SECOND);
-  await tap();
-  await expect(ringOf(page, 'Second')).toBeVisible();
-  await page.clock.runFor(300);
-  await tap();
-  await page.clock.resume();
-  await expect(button(page, 'Dismiss')).toBeEnabled();
+  await expectPresentable(page);
+  // Within the page, the second tap follows at once however busy the machine is.
+  async function doubleTapDismiss(name: string) {
+    await button(page, 'Dismiss').tap({ trial: true });
+    await button(page, 'Dismiss').evaluate(async (dismiss) => {
+      const { x, y, width, height } = dismiss.getBoundingClientRect();
+      const tap = () => document.elementFromPoint(x + width / 2, y + height / 2).click();
+      tap();
+      while (dismiss.isConnected) await new Promise(requestAnimationFrame);
+      tap();
+    });
+    await expect(ringOf(page, name)).toBeHidden();
+  }
+  await doubleTapDismiss('First');
   expect((await phone.state()).stats.dismissed).toBe(1);
-
-  await tap();
+  await doubleTapDismiss('Second');
+  await expect(page.getByRole('button', { name: /^Edit /, expanded: false })).toHaveCount(3);
   await expectCounters(page, 'Dismissed: 2');
 });
 
@@ -109,7 +113,7 @@ test('A test ring fits a phone on its side, needs no tag, and counts for nothing
   await phone.do('press', { type: 'test', alarmId: 'alarm-1' });
   await phone.advance(10 * SECOND);
   await page.setViewportSize({ width: 844, height: 390 });
-  for (const text of ['Test ring', 'Scan your tag to dismiss', 'Dismiss'])
+  for (const text of ['Test ring', 'Scan your tag to dismiss', 'Dismiss', 'A test has no snooze'])
     await expect(words(page, text)).toBeInViewport({ ratio: 1 });
   await button(page, 'Dismiss').tap();
   await expectCounters(page, 'Dismissed: 0');

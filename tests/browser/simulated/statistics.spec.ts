@@ -29,12 +29,13 @@ test('A morning is charted and listed as it happened, and Reset clears it after 
     /Tuesday 5 January 2027: 12 min to dismiss on average, 1 snooze, 1 day with a miss\.$/,
   );
   await expect(page.getByRole('article')).toHaveText([
-    /07:00.*Today.*Gym.*with the tag after 12\smin.*Rang at 07:00 · 1 snooze.*The tone played in place/,
+    /07:00.*Gym.*Today.*with the tag after 12\smin.*Rang at 07:00 · 1 snooze.*The tone played in place/,
     /06:00.*Yesterday.*Missed\. The phone was off.*Did not ring/,
   ]);
   await expectPresentable(page);
 
   await button(page, 'Reset').tap();
+  await expectPresentable(page);
   await button(page, 'Cancel').tap();
   await expectCounters(page, 'Dismissed: 1');
   await button(page, 'Reset').tap();
