@@ -37,7 +37,7 @@ export function Swipe({ onCopy, onDelete, children }: Props): ReactNode {
     else onCopy();
   }
   const behind = (kind: keyof typeof PANELS, shift: SharedValue<number>): ReactNode => (
-    <View style={styles.fill}>{moving && <Panel kind={kind} shift={shift} />}</View>
+    <View style={styles[kind]}>{moving && <Panel kind={kind} shift={shift} />}</View>
   );
 
   return (
@@ -76,7 +76,10 @@ function Panel({ kind, shift }: { kind: keyof typeof PANELS; shift: SharedValue<
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  copy: { flex: 1 },
+  // Swipeable takes this side's travel from the row's `onLayout`, which a browser delivers by timer. The margin gives
+  // it travel without that.
+  delete: { width: '100%', marginLeft: '100%' },
   panel: { flex: 1, borderRadius: radius.card },
   // Level with the middle of a closed card, so that it is in view on an open one too.
   word: { width: TRAVEL, alignItems: 'center', gap: space.xs, marginTop: 2 * space.xxl },
