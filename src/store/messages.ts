@@ -16,7 +16,9 @@ export const messagesSlice = createSlice({
   extraReducers: (builder) =>
     builder.addCase(statusReceived, (state, { payload: { status } }) => {
       const { feedback } = status;
-      if (!feedback || feedback.serial === state.feedbackSerial) return state;
+      // An engine that has started again has none, and numbers its answers afresh.
+      if (!feedback) return void (state.feedbackSerial = 0);
+      if (feedback.serial === state.feedbackSerial) return state;
       const latest: Message = { text: feedback.text, tone: feedback.kind === 'wrongTag' ? 'warning' : 'plain' };
       return { latest, serial: state.serial + 1, feedbackSerial: feedback.serial };
     }),

@@ -85,6 +85,10 @@ export class BrowserDevice implements Device {
     localStorage.setItem(keyOf(file), text);
   }
 
+  engineFailed(error: unknown): void {
+    reportError(error);
+  }
+
   perform(effect: DeviceEffect): void {
     const { timers, speaker, voice, nfc, library, dispatch, onRingStarted } = this.parts;
     switch (effect.type) {

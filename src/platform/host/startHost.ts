@@ -5,6 +5,8 @@ import type { Status } from '@/engine/status';
 import type { OffsetAt } from '@/engine/time';
 import type { Host } from '@/store/ports';
 
+import { openRecoveringSession } from './recovery';
+
 export type EngineFile = 'plan' | 'state';
 
 /** The plan goes first: an engine can catch up with a newer plan, and not with a newer state. */
@@ -23,6 +25,8 @@ export interface Device {
   perform(effect: DeviceEffect): void;
   /** Sees each step before it is saved. */
   observe?(event: EngineEvent, readings: Readings, reaction: Reaction): void;
+  /** Hears of an engine that threw, which is then started again. Without this, the error goes to whoever sent the event. */
+  engineFailed?(error: unknown): void;
 }
 
 export interface RunningHost extends Host {
@@ -32,7 +36,10 @@ export interface RunningHost extends Host {
 }
 
 export function startHost(device: Device): RunningHost {
-  const session = openSession(device.load('plan'), device.load('state'), device.offsetAt);
+  const saved = { plan: device.load('plan'), state: device.load('state') };
+  const session = device.engineFailed
+    ? openRecoveringSession(saved, device.offsetAt, (error) => device.engineFailed?.(error))
+    : openSession(saved.plan, saved.state, device.offsetAt);
   const listeners = new Set<(status: Status) => void>();
   const queue: EngineEvent[] = [];
   const unwritten: Partial<Record<EngineFile, string>> = {};
