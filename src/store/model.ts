@@ -30,6 +30,8 @@ const id = z.string().check(z.minLength(1));
 const count = z.int().check(z.gte(0));
 const name = z.string().check(z.refine((text) => lengthOf(text) <= LIMITS.name, `is over ${LIMITS.name} characters`));
 const date = z.nullable(z.iso.date('must be a date such as 2027-03-07'));
+const INSTANT = 'must be milliseconds since 1970, before the year 9999';
+const instant = z.number().check(z.gte(0, INSTANT), z.lt(Date.UTC(9999, 0), INSTANT));
 const color = z.string().check(z.regex(/^#[0-9a-f]{6}$/i, 'must be a colour such as #FF6B1A'));
 
 /** What the user sets on an alarm. */
@@ -114,7 +116,7 @@ export const statsSchema = z.object({
   missed: count,
   created: count,
   deleted: count,
-  since: z.number(),
+  since: instant,
 });
 export type Stats = z.infer<typeof statsSchema>;
 
@@ -122,14 +124,14 @@ export const morningSchema = z.object({
   id,
   alarmId: z.string(),
   name: z.string(),
-  dueAt: z.number(),
-  rangAt: z.nullable(z.number()),
+  dueAt: instant,
+  rangAt: z.nullable(instant),
   snoozes: count,
   /** Null while the morning is under way. */
   outcome: z.nullable(z.enum(['dismissed', 'missed', 'skipped', 'deleted'])),
   /** How it was dismissed, or why it was missed. */
   cause: z.nullable(z.enum([...DISMISSALS, ...MISS_REASONS])),
-  endedAt: z.nullable(z.number()),
+  endedAt: z.nullable(instant),
   fellBackToTone: z.boolean(),
   fellBackToAlarmChannel: z.boolean(),
 });

@@ -22,13 +22,15 @@ const savedAlarmSchema = z.omit(alarmSchema, {
   soundFailed: true,
 });
 
+const endedMorningSchema = z.extend(morningSchema, { outcome: morningSchema.shape.outcome.def.innerType });
+
 const fileSchema = z.object({
   version: z.literal(VERSION),
   alarms: z.array(savedAlarmSchema),
   tags: z.array(tagSchema),
   settings: settingsSchema,
   stats: statsSchema,
-  mornings: z.array(morningSchema),
+  mornings: z.array(endedMorningSchema),
 });
 
 export function writeOwn(state: RootState, mornings: Morning[], now: Instant): string {

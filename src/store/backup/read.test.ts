@@ -9,6 +9,7 @@ import { previewImport } from './thunks';
 
 const ownText = JSON.stringify(ownBackup());
 const withAlarm = (change) => ({ ...ownBackup(), alarms: [{ ...ownBackup().alarms[0], ...change }] });
+const withMorning = (change) => ({ ...ownBackup(), mornings: [{ ...ownBackup().mornings[0], ...change }] });
 const database = unzipSync(sample('nfc-alarm-clock-45.zip'))['NfcAlarmClock.db'];
 
 test.each([
@@ -34,6 +35,9 @@ test.each([
   ['a later database', nfcAlarmClock({}, 'PRAGMA user_version = 48'), 'newer version'],
   ['an earlier database', nfcAlarmClock({}, 'PRAGMA user_version = 26'), 'too old'],
   ['a value out of range', withAlarm({ volume: 101 }), 'alarms.0.volume must be a whole number from 0 to 100'],
+  ['counters from no real date', { ...ownBackup(), stats: { ...ownBackup().stats, since: 1e20 } }, 'stats.since must'],
+  ['a morning in microseconds', withMorning({ dueAt: 1.8e15 }), 'mornings.0.dueAt must be milliseconds since 1970'],
+  ['a morning that never ended', withMorning({ outcome: null }), 'mornings.0.outcome is missing'],
   ['a missing part', { ...ownBackup(), tags: undefined }, 'tags is missing'],
   ['numbers as text', fossify({ timeInMinutes: '420' }), 'timeInMinutes is missing or not valid'],
   ['UTF-16', Buffer.from(`\uFEFF${ownText}`, 'utf16le'), 'not UTF-8'],
