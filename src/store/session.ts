@@ -20,6 +20,7 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
+    loadStarted: (state) => ({ ...state, stage: 'loading' as const, fault: null }),
     loadFailed: (state, { payload }: PayloadAction<string>) => ({ ...state, stage: 'failed' as const, fault: payload }),
     syncEnded: (state, { payload }: PayloadAction<string | null>) => void (state.fault = payload),
     morningsWritten: (state) => void (state.morningsVersion += 1),
@@ -30,7 +31,7 @@ export const sessionSlice = createSlice({
       .addCase(statusReceived, (state, { payload }) => void (state.now = payload.now)),
 });
 
-export const { loadFailed, syncEnded, morningsWritten } = sessionSlice.actions;
+export const { loadStarted, loadFailed, syncEnded, morningsWritten } = sessionSlice.actions;
 
 /** The store is created with the device's real state in place of this null. */
 export const phoneSlice = createSlice({

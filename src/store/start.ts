@@ -7,7 +7,7 @@ import { readStored } from './database/read';
 import { messageShown } from './messages';
 import type { Stop } from './ports';
 import { askEngine, receiveStatus } from './ringing/thunks';
-import { loadFailed, phoneChanged } from './session';
+import { loadFailed, loadStarted, phoneChanged } from './session';
 import type { Thunk } from './state';
 import { dropUnscannableTags, forgetMissingTags } from './tags/thunks';
 import { errorText } from './text';
@@ -28,6 +28,7 @@ export function start(): Thunk<Promise<void>> {
 /** Loads the user's data. After a failure it can be tried again; the database is never reset. */
 export function load(): Thunk<Promise<void>> {
   return async (dispatch, getState, { platform, database }) => {
+    dispatch(loadStarted());
     try {
       await migrate(await database());
       const { stored, damaged } = await readStored(await database(), platform.clock.now());

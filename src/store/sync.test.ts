@@ -127,7 +127,10 @@ test('a database from a newer version is left alone, and its alarms still ring',
   expect(selectOnScreen(store.getState()).name).toBe('work');
 
   rig.sqlite.exec('PRAGMA user_version = 1');
-  await store.dispatch(load());
+  const loading = store.dispatch(load());
+  // Retry leaves the screen at once: a second load could put older data over the first one's.
+  expect(store.getState().session).toMatchObject({ stage: 'loading', fault: null });
+  await loading;
   expect(selectAlarms(store.getState())).toHaveLength(1);
 });
 
