@@ -38,6 +38,14 @@ export function withTags(ids: string[]): Pick<AlarmFields, 'nfcTagId' | 'tagRout
   return { nfcTagId: ids[0] ?? null, tagRoute: ids.length > 1 ? ids : [] };
 }
 
+/** How an alarm has to change when these are the only tags left, or null if it need not. */
+export function changeForTags(alarm: AlarmFields, left: string[]): Partial<AlarmFields> | null {
+  const named = tagsOf(alarm);
+  const kept = named.filter((id) => left.includes(id));
+  const nfcRequired = alarm.nfcRequired && left.length > 0;
+  return kept.length === named.length && nfcRequired === alarm.nfcRequired ? null : { ...withTags(kept), nfcRequired };
+}
+
 /** An alarm after an edit, with all that the edit implies. */
 export function applyEdit(alarm: Alarm, change: Partial<AlarmFields>, clock: Clock): Alarm {
   const next = { ...alarm, ...change };

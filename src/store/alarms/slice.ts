@@ -4,7 +4,7 @@ import type { Entry } from '@/engine/journal';
 
 import { imported, loaded, statusReceived, tagDeleted } from '../actions';
 import type { Alarm } from '../model';
-import { tagsOf, withTags } from './rules';
+import { changeForTags } from './rules';
 
 /** `ids` is the list's order. It is kept by hand: a sorting adapter would sort a thousand alarms at every edit. */
 const adapter = createEntityAdapter<Alarm>();
@@ -49,12 +49,8 @@ export const alarmsSlice = createSlice({
       .addCase(statusReceived, (state, { payload }) => {
         for (const entry of payload.entries) fold(state.entities, entry);
       })
-      .addCase(tagDeleted, (state, { payload: { id, remaining } }) => {
-        for (const alarm of Object.values(state.entities)) {
-          const named = tagsOf(alarm);
-          if (named.includes(id)) Object.assign(alarm, withTags(named.filter((other) => other !== id)));
-          if (remaining.length === 0) alarm.nfcRequired = false;
-        }
+      .addCase(tagDeleted, (state, { payload: { remaining } }) => {
+        for (const alarm of Object.values(state.entities)) Object.assign(alarm, changeForTags(alarm, remaining));
       }),
 });
 

@@ -1,7 +1,7 @@
 import type { StartListening } from '../state';
 import { alarmDeleted, alarmSwiped, deletionUndone } from './slice';
 
-export const UNDO_MS = 4000;
+const UNDO_MS = 4000;
 
 /** Gives each deletion its own four seconds. */
 export function listenForDeletions(listen: StartListening): void {

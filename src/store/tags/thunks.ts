@@ -1,5 +1,5 @@
 import { tagDeleted } from '../actions';
-import { tagsOf, withTags } from '../alarms/rules';
+import { changeForTags } from '../alarms/rules';
 import { selectAlarms } from '../alarms/selectors';
 import { alarmEdited } from '../alarms/slice';
 import { messageShown, refuse } from '../messages';
@@ -50,11 +50,8 @@ export function forgetMissingTags(): Thunk {
   return (dispatch, getState) => {
     const { ids } = getState().tags;
     for (const alarm of selectAlarms(getState())) {
-      const named = tagsOf(alarm);
-      const kept = named.filter((id) => ids.includes(id));
-      const nfcRequired = alarm.nfcRequired && ids.length > 0;
-      if (kept.length === named.length && nfcRequired === alarm.nfcRequired) continue;
-      dispatch(alarmEdited({ ...alarm, ...withTags(kept), nfcRequired }));
+      const change = changeForTags(alarm, ids);
+      if (change) dispatch(alarmEdited({ ...alarm, ...change }));
     }
   };
 }

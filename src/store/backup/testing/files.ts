@@ -5,8 +5,8 @@ import { DatabaseSync } from 'node:sqlite';
 import { unzipSync, zipSync } from 'fflate';
 
 /** Tests run from the project's root. */
-export const SAMPLES = 'tests/scenarios/imports';
-export const OWN_BACKUP = 'tests/fixtures/formats/backup-1.json';
+const SAMPLES = 'tests/scenarios/imports';
+const OWN_BACKUP = 'tests/fixtures/formats/backup-1.json';
 
 export const sample = (name) => readFileSync(join(SAMPLES, name));
 export const ownBackup = () => JSON.parse(readFileSync(OWN_BACKUP, 'utf8'));
