@@ -87,3 +87,12 @@
     - { at: '07:05:10', do: edit, alarm: work, set: { time: '07:00' } }
     - { at: '07:10', do: shiftClock, minutes: -30 }
     - { at: '07:30:01', expect: { ringing: null, stats: { dismissed: 2 } } }
+
+- name: a dated alarm that is switched on for a time that has just rung goes off again, and stays off
+  alarms: { flight: { time: '07:00', date: '2027-01-11' } }
+  steps:
+    - { at: '07:00:10', do: dismiss }
+    - { at: '07:01', do: shiftClock, minutes: -5 }
+    - { at: '07:02', do: edit, alarm: flight, set: { enabled: true } }
+    - { at: '07:03', do: setZone, zone: Pacific/Honolulu }
+    - { at: '07:04', expect: { alarms: { flight: { enabled: false } }, next: { flight: null } } }

@@ -47,6 +47,9 @@ async function windDown(bench: Bench, actions: ReturnType<typeof happeningsOn>) 
   for (let tries = 0; tries < 100 && rig.status()!.occurrences.length > 0; tries++) {
     await actions.mornings({ count: 1, seconds: 0 });
   }
+  // A skipped time wakes nobody, so the list asks the engine afresh whenever it comes to the front.
+  rig.phone.app!.phoneChanged();
+  await bench.wait(0);
   const { awake, playing } = rig.phone.process!.output;
   hold(!awake && !playing && rig.status()!.occurrences.length === 0, ENDS_CLEANLY, 'a morning never ended');
 

@@ -142,5 +142,7 @@ export class Calendar {
       const time = timesShowing(local, this.scene).find((time) => time > after && !this.isDone(local, time));
       if (time !== undefined) return void (this.next = { local, time });
     }
+    // With no ring to come, an alarm switches itself off.
+    this.on = false;
   }
 }
