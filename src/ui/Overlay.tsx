@@ -1,4 +1,4 @@
-import { useRef, type ComponentRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import { useOverlay } from './OverlayProvider';
 import { useTheme } from './ThemeProvider';
 import { duration, radius, space } from './tokens';
 import { useGlide } from './useGlide';
+import { useKeptScroll } from './useKeptScroll';
 
 interface Props {
   label: string;
@@ -26,8 +27,7 @@ interface Props {
 export function Overlay({ label, onClose, docked, maxWidth, header, footer, children, ...props }: Props): ReactNode {
   const { colors } = useTheme();
   const { hidden, floating } = useOverlay(!!props.hidden);
-  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
-  const scrolled = useRef(0);
+  const scroll = useKeptScroll();
   const insets = useSafeAreaInsets();
   const translateY = useGlide(0, duration.enter, docked ? 96 : space.lg);
   const shape = docked ? [styles.docked, { paddingBottom: insets.bottom }] : { marginBottom: insets.bottom + space.lg };
@@ -43,14 +43,7 @@ export function Overlay({ label, onClose, docked, maxWidth, header, footer, chil
             >
               {header}
               <View style={styles.shrinking}>
-                <ScrollView
-                  ref={scroller}
-                  keyboardShouldPersistTaps="handled"
-                  scrollEventThrottle={16}
-                  onScroll={({ nativeEvent }) => void (scrolled.current = nativeEvent.contentOffset.y)}
-                  onLayout={() => scroller.current?.scrollTo({ y: scrolled.current, animated: false })}
-                  style={styles.body}
-                >
+                <ScrollView {...scroll} keyboardShouldPersistTaps="handled" style={styles.body}>
                   {children}
                 </ScrollView>
                 {/* A sheet can fill the screen, so messages go between its title and its button. */}
