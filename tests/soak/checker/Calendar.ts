@@ -79,10 +79,10 @@ export class Calendar {
 
   /** Holds what the engine made of the pending mornings against the rules. Returns the one that rings, if any. */
   settle(
-    made: { rings: number; misses: string[]; skips: number; snoozeLost: boolean },
+    made: { rings: number; misses: string[]; skips: number; snoozeLost: boolean; dueAt?: number },
     timeout: number,
   ): Due | undefined {
-    const { time, bootedAt } = this.scene;
+    const { time, bootedAt, clockError } = this.scene;
     const dues = this.pending.splice(0);
     const wanted = dues.filter(({ waved }) => !waved);
     const recent = wanted.findLast((due) => (due.jump ? time - due.time <= 3 * HOUR : time - due.time < timeout));
@@ -105,8 +105,10 @@ export class Calendar {
     hold(made.misses.length > 0 || !lost || !sure, RINGS_ON_TIME, 'a miss went unrecorded');
     hold(made.skips > 0 || !dues[0]?.waved || !sure, RINGS_ON_TIME, 'a skip went unrecorded');
 
-    const dealt = made.rings + made.misses.length + made.skips > 0;
-    for (const due of dues.filter(({ jump }) => jump && dealt)) {
+    // A one-time alarm has one morning, however many of its times the jump passed.
+    const repeats = this.alarm.days.length > 0;
+    const dealt = (due: Due) => (repeats ? made.dueAt !== undefined : due.time + clockError === made.dueAt);
+    for (const due of dues.filter((due) => due.jump && dealt(due))) {
       this.jumped.push(due);
       this.spend(due);
     }

@@ -170,7 +170,8 @@ export class Checker {
     const snoozeLost = facts.some(({ morning, reason }) => {
       return morning.alarmId === alarm.id && reason === 'off' && this.mornings.get(morning.id)?.willRingAgain();
     });
-    const made = { rings: begun ? 1 : 0, misses: misses.map(({ reason }) => reason), skips, snoozeLost };
+    const dueAt = (begun ?? fresh.find((fact) => fact !== early))?.morning.dueAt;
+    const made = { rings: begun ? 1 : 0, misses: misses.map(({ reason }) => reason), skips, snoozeLost, dueAt };
     const due = calendar.settle(made, timeout);
     this.fellDue += new Set([...fresh, ...(begun ? [begun] : [])].map(({ morning }) => morning.id)).size;
     for (const miss of misses) miss.judged = true;
