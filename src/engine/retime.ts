@@ -22,8 +22,8 @@ export function retime(turn: Turn, alarm: PlannedAlarm, found: Cursor, change: C
   if (!cursor.next) return setCursor(turn, alarm.id, cursor);
 
   // Back where it was before it was set back, the clock has only passed mornings that never were.
-  const { displaced } = cursor;
-  const awaited = displaced && localOf(turn, now) >= displaced.from ? displaced.local : cursor.next.local;
+  const setBacks = cursor.displaced ?? [];
+  const awaited = (setBacks.find(({ from }) => localOf(turn, now) >= from) ?? cursor.next).local;
   const shown = lastShown(turn, awaited);
   const due = isBarred(cursor.guards, awaited, now) ? nextRing(alarm, shown.at, offsetAt, cursor.guards) : shown;
   if (due && due.at <= now) {
@@ -31,8 +31,10 @@ export function retime(turn: Turn, alarm: PlannedAlarm, found: Cursor, change: C
   }
 
   const next = nextRing(alarm, now, offsetAt, cursor.guards);
-  const first = displaced ?? { local: cursor.next.local, from: change.localBefore };
-  setCursor(turn, alarm.id, { ...cursor, next, displaced: next && next.local < first.local ? first : undefined });
+  const displaced = setBacks
+    .concat({ local: cursor.next.local, from: change.localBefore })
+    .filter(({ local }) => next !== null && next.local < local);
+  setCursor(turn, alarm.id, { ...cursor, next, displaced: displaced.length > 0 ? displaced : undefined });
   finishIfSpent(turn, alarm.id);
 }
 

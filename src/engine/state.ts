@@ -37,8 +37,8 @@ export interface Cursor {
   skip?: LocalTime;
   guards: Guard[];
   jumped?: Jumped[];
-  /** The ring that was next when the clock was set back, and what the clock showed before. */
-  displaced?: { local: LocalTime; from: LocalTime };
+  /** For each time that the clock was set back, oldest first: the ring that was next, and what the clock showed. */
+  displaced?: { local: LocalTime; from: LocalTime }[];
 }
 
 export interface TagStep {

@@ -7,7 +7,7 @@ import { remember, type Turn } from './turn';
 import { LEAD } from './upcoming';
 
 /** The watchdog stays 5 to 7 s ahead, since Android may hold back an alarm with less than 5 s of lead. */
-export const WATCHDOG_LEAD = 7 * SECOND;
+const WATCHDOG_LEAD = 7 * SECOND;
 const WATCHDOG_LEAST_LEAD = 5 * SECOND;
 
 /** The `arm` effects for the slots that have to move. */

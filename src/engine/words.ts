@@ -17,15 +17,11 @@ export function titleOf(name: string): string {
 }
 
 /** "06:30" with no marker, or "6:30" and "AM". */
-export function timeParts(hour: number, minute: number, hour24: boolean): { digits: string; marker: string | null } {
+function partsOf(local: LocalTime, hour24: boolean): { digits: string; marker: string | null } {
+  const { hour, minute } = clockOf(local);
   const minutes = String(minute).padStart(2, '0');
   if (hour24) return { digits: `${String(hour).padStart(2, '0')}:${minutes}`, marker: null };
   return { digits: `${hour % 12 || 12}:${minutes}`, marker: hour < 12 ? 'AM' : 'PM' };
-}
-
-function partsOf(local: LocalTime, hour24: boolean): ReturnType<typeof timeParts> {
-  const { hour, minute } = clockOf(local);
-  return timeParts(hour, minute, hour24);
 }
 
 export function formatTime(local: LocalTime, hour24: boolean): string {

@@ -2,7 +2,7 @@ import { twoDigits } from './clockFace';
 
 // Dates are 'YYYY-MM-DD' and months 'YYYY-MM'. Both sort as text, and all arithmetic is in UTC, which has no gaps.
 
-export const DAY_NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
+const DAY_NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
 
 const MONTH_NAMES = [
   'January',

@@ -96,3 +96,13 @@
     - { at: '07:02', do: edit, alarm: flight, set: { enabled: true } }
     - { at: '07:03', do: setZone, zone: Pacific/Honolulu }
     - { at: '07:04', expect: { alarms: { flight: { enabled: false } }, next: { flight: null } } }
+
+- name: a clock that is set back twice and put right in two steps misses nothing
+  alarms: { flight: { time: '07:00' } }
+  steps:
+    - { at: '06:10', do: shiftClock, minutes: -1440 }
+    - { at: '06:11', do: shiftClock, minutes: -1440 }
+    - { at: '06:12', do: shiftClock, minutes: 1440 }
+    - { at: '06:12:01', expect: { stats: { missed: 0 }, next: { flight: '2027-01-10T07:00:00+01:00' } } }
+    - { at: '06:13', do: shiftClock, minutes: 1440 }
+    - { at: '07:00:01', expect: { ringing: flight, stats: { missed: 0 } } }

@@ -14,7 +14,7 @@ const DISMISSAL_TEXT: Record<Dismissal, string> = {
   early: 'Dismissed early with the tag',
 };
 
-export const snoozesText = (count: number): string => (count === 1 ? '1 snooze' : `${count} snoozes`);
+const snoozesText = (count: number): string => (count === 1 ? '1 snooze' : `${count} snoozes`);
 
 /** How a morning ended, and for a miss, why. */
 export function outcomeText(morning: Morning): string {
