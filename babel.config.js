@@ -14,7 +14,14 @@ const keepWorkers = ({ template }) => ({
   },
 });
 
+/** On a phone each worklet carries its own source as text, for a second runtime. A browser has no use for that copy. */
+const webWorklets = ['react-native-worklets/plugin', { omitNativeOnlyData: true, substituteWebPlatformChecks: true }];
+
 module.exports = (api) => {
-  api.cache(true);
-  return { presets: ['babel-preset-expo'], plugins: [keepWorkers, './scripts/inline-icons.cjs'] };
+  const web = api.caller((caller) => caller?.platform === 'web');
+  return {
+    // The preset cannot pass options to its own copy of the worklets plugin.
+    presets: [['babel-preset-expo', { web: { worklets: false, reanimated: false } }]],
+    plugins: [keepWorkers, './scripts/inline-icons.cjs', ...(web ? [webWorklets] : [])],
+  };
 };

@@ -13,11 +13,15 @@ export function Later({ children, quiet }: LaterProps): ReactNode {
   const [cause, setCause] = useState<string | null>(null);
   useEffect(() => {
     if (screens || cause !== null) return;
-    import('./laterScreens').then(
-      (module) => setScreens((fetched = module)),
-      (error: unknown) => setCause(errorText(error)),
-    );
-  }, [screens, cause]);
+    const load = (): void =>
+      void import('./laterScreens').then(
+        (module) => setScreens((fetched = module)),
+        (error: unknown) => setCause(errorText(error)),
+      );
+    if (!quiet) return load();
+    // Nobody is waiting for it, so the list is painted first.
+    requestAnimationFrame(() => setTimeout(load));
+  }, [screens, cause, quiet]);
 
   if (screens) return children(screens);
   if (cause === null || quiet) return null;

@@ -1,4 +1,4 @@
-import { createStore, get, keys, set } from 'idb-keyval';
+import { createStore, del, get, keys, set } from 'idb-keyval';
 
 import type { Sound } from '@/engine/plan';
 import type { MusicItem, MusicKind } from '@/store/ports';
@@ -9,6 +9,11 @@ import { loadTrack } from './speaker';
 /** By name, since browsers give a playlist an audio type and some music none. */
 const AUDIO = /\.(mp3|m4a|m4b|aac|ogg|oga|opus|wav|flac|weba|webm|aiff?)$/i;
 
+/** Where the sorted lists are saved among the copies: sorting 20,000 tracks takes too long to do at each opening. */
+const CATALOGUE = 'catalogue';
+
+type Catalogue = Record<MusicKind, MusicItem[]>;
+
 /** The size tells two tracks of one name apart: "Morning/Sun.mp3/48213". */
 const refOf = (file: File): string => `${file.webkitRelativePath || file.name}/${file.size}`;
 
@@ -17,7 +22,7 @@ function trackItem(ref: string): MusicItem {
   return { ref, title: (path.pop() ?? '').replace(AUDIO, ''), detail: path.join('/') };
 }
 
-function catalogueOf(refs: string[]): Record<MusicKind, MusicItem[]> {
+function catalogueOf(refs: string[]): Catalogue {
   const track = refs.map(trackItem);
   const counts = new Map<string, number>();
   for (const { detail } of track) {
@@ -34,10 +39,19 @@ function catalogueOf(refs: string[]): Record<MusicKind, MusicItem[]> {
 /** The music that the user has handed over. A page cannot open a file again by itself, so it keeps copies. */
 export class Library {
   private readonly copies = createStore('music', 'tracks');
-  private catalogue: Record<MusicKind, MusicItem[]> | null = null;
+  private catalogue: Catalogue | null = null;
 
   async items(kind: MusicKind): Promise<MusicItem[]> {
-    return (this.catalogue ??= catalogueOf(await keys<string>(this.copies)))[kind];
+    return (this.catalogue ??= await this.loadCatalogue())[kind];
+  }
+
+  private async loadCatalogue(): Promise<Catalogue> {
+    const saved = await get<string>(CATALOGUE, this.copies);
+    if (saved) return JSON.parse(saved) as Catalogue;
+    const catalogue = catalogueOf((await keys<string>(this.copies)).filter((key) => key !== CATALOGUE));
+    // With no room to save it, the music must still play.
+    await set(CATALOGUE, JSON.stringify(catalogue), this.copies).catch(() => undefined);
+    return catalogue;
   }
 
   /** Null if the user cancels. Rejects, with words for the user, if there is nothing to play or no room for it. */
@@ -62,7 +76,8 @@ export class Library {
   private async keep(files: File[]): Promise<void> {
     try {
       for (const file of files) {
-        await set(refOf(file), new Blob([await file.arrayBuffer()], { type: file.type }), this.copies);
+        const copy = new Blob([await file.arrayBuffer()], { type: file.type });
+        await Promise.all([del(CATALOGUE, this.copies), set(refOf(file), copy, this.copies)]);
       }
     } catch (cause) {
       throw new Error('This browser could not keep a copy of that music. It may be out of room', { cause });

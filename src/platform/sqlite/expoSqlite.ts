@@ -1,6 +1,15 @@
-import { deleteDatabaseAsync, deserializeDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import {
+  configureWeb,
+  deleteDatabaseAsync,
+  deserializeDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteDatabase,
+} from 'expo-sqlite';
 
 import type { Database } from '@/store/ports';
+
+/** In a browser, any first call into expo-sqlite starts its worker and fetches its WebAssembly. This one opens no file. */
+export const preloadSqlite = (): void => configureWeb({});
 
 export async function openDatabase(name = 'alarms.db'): Promise<Database> {
   return adapt(await openDatabaseAsync(name));
