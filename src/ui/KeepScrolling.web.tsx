@@ -7,6 +7,29 @@ const RULES = `.keep-scrolling { display: contents }
 /** A mouse that has moved this far sideways was dragging, though the browser still sends a click. */
 const DRAG = 10;
 
+/**
+ * Chromium makes a fling of any fast drag, even one that scrolls nothing, and spends the next tap on stopping it: the
+ * tap on Undo. A drag whose moves are cancelled makes none. React's own touch listeners are passive, and cannot cancel.
+ */
+function claimSidewaysDrags(element: HTMLDivElement): () => void {
+  let start: Touch | undefined;
+  let sideways: boolean | undefined;
+  const begin = ({ touches }: TouchEvent): void => {
+    start = touches.length === 1 ? touches[0] : undefined;
+    sideways = undefined;
+  };
+  const move = (event: TouchEvent): void => {
+    const touch = event.touches[0];
+    if (!start || !touch) return;
+    sideways ??= Math.abs(touch.clientX - start.clientX) > Math.abs(touch.clientY - start.clientY);
+    if (sideways && event.cancelable) event.preventDefault();
+  };
+  const listening = new AbortController();
+  element.addEventListener('touchstart', begin, { passive: true, signal: listening.signal });
+  element.addEventListener('touchmove', move, { passive: false, signal: listening.signal });
+  return () => listening.abort();
+}
+
 export function KeepScrolling({ children }: { children: ReactNode }): ReactNode {
   const downAt = useRef(0);
   const dropDrag = (event: MouseEvent): void => {
@@ -15,6 +38,7 @@ export function KeepScrolling({ children }: { children: ReactNode }): ReactNode 
   };
   return (
     <div
+      ref={claimSidewaysDrags}
       className="keep-scrolling"
       onMouseDownCapture={({ clientX }) => (downAt.current = clientX)}
       onClickCapture={dropDrag}
