@@ -62,7 +62,11 @@ export function useOpenCard(requestedId: string | undefined): OpenCard {
     // On Android the scroll view has its new height only from the next frame.
     requestAnimationFrame(() => hold(listRef.current, pin.current));
     cancelUnpin.current();
-    cancelUnpin.current = afterMoment(SETTLE_MS, unpin);
+    // A busy list hears of a long scroll late, and only then corrects its guesses.
+    const settle = (): void => {
+      cancelUnpin.current = afterMoment(SETTLE_MS, isOnItsWay(listRef.current, pin.current) ? settle : unpin);
+    };
+    settle();
   }, [unpin]);
   useLayoutEffect(() => {
     pin.current = last;
@@ -84,6 +88,15 @@ export function useOpenCard(requestedId: string | undefined): OpenCard {
 function hold(list: List | null, pin: Pin | null): void {
   const place = pin && placeOf(list, pin.id);
   if (pin && place !== null) list?.scrollToOffset({ offset: place - pin.top });
+}
+
+/** Whether the list has yet to bring the pinned card into view. */
+function isOnItsWay(list: List | null, pin: Pin | null): boolean {
+  const index = (pin && list?.props.data?.indexOf(pin.id)) ?? -1;
+  // A list that has not been laid out throws when asked what is in view.
+  if (!list?.getLayout(index)) return false;
+  const { startIndex, endIndex } = list.computeVisibleIndices();
+  return index < startIndex || index > endIndex;
 }
 
 function offsetOf(list: List | null): number {
