@@ -1,6 +1,6 @@
 import { allowedActions } from './actions';
 import type { Notice } from './effects';
-import { inPhase, snoozesLeft } from './occurrences';
+import { answerable, snoozesLeft } from './occurrences';
 import { isGuarded } from './route';
 import { wantsTag } from './scan';
 import type { Occurrence, UpcomingRing } from './state';
@@ -15,8 +15,7 @@ const MOST_NOTICES = 10;
 export function showNotices(turn: Turn): void {
   const { state, live } = turn;
   const soon = withinLead(turn).slice(0, 1);
-  const notices = inPhase(state, 'ringing')
-    .concat(inPhase(state, 'checking'), inPhase(state, 'snoozed', 'waiting'))
+  const notices = answerable(state)
     .slice(0, MOST_NOTICES)
     .map((occurrence) => occurrenceNotice(turn, occurrence))
     .concat(soon.map((ring) => upcomingNotice(turn, ring)));

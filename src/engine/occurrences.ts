@@ -71,6 +71,16 @@ export function inPhase(state: State, ...phases: Phase[]): Occurrence[] {
     .sort((a, b) => a.until - b.until || a.order - b.order);
 }
 
+/** Those that the user can answer, most urgent first. Notices and scans both follow this order. */
+export function answerable(state: State): Occurrence[] {
+  return inPhase(state, 'ringing').concat(inPhase(state, 'checking'), inPhase(state, 'snoozed', 'waiting'));
+}
+
+/** Those that are silent until a timer runs out, the earliest first. */
+export function onTimer(state: State): Occurrence[] {
+  return inPhase(state, 'snoozed', 'waiting', 'resting', 'checking');
+}
+
 export function ringing(state: State): Occurrence | undefined {
   return state.occurrences.find((occurrence) => occurrence.phase === 'ringing');
 }

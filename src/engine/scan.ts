@@ -2,7 +2,7 @@ import { guardFor } from './catchUp';
 import type { Feedback } from './effects';
 import { finishIfSpent, release } from './gate';
 import { ringAfter } from './nextRing';
-import { inPhase, update } from './occurrences';
+import { answerable, update } from './occurrences';
 import { routeFor, wantedStep } from './route';
 import type { Occurrence, UpcomingRing } from './state';
 import { MINUTE } from './time';
@@ -16,10 +16,7 @@ const LINGER = MINUTE;
 
 /** Those that a scan can serve, in the order in which it does. Never a queued one. */
 function awaitingTag(turn: Turn): Occurrence[] {
-  const { state } = turn;
-  return inPhase(state, 'ringing')
-    .concat(inPhase(state, 'checking'), inPhase(state, 'snoozed', 'waiting'))
-    .filter(({ route }) => route.length > 0);
+  return answerable(turn.state).filter(({ route }) => route.length > 0);
 }
 
 function earlyRings(turn: Turn): UpcomingRing[] {

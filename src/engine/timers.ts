@@ -1,6 +1,6 @@
 import { wasOffAt, type ClockChange } from './clock';
 import { count, miss } from './gate';
-import { enter, inPhase, ringing, update } from './occurrences';
+import { enter, inPhase, onTimer, ringing, update } from './occurrences';
 import type { Occurrence } from './state';
 import { MINUTE, SECOND } from './time';
 import type { Turn } from './turn';
@@ -17,7 +17,7 @@ export function settleTimers(turn: Turn, change: ClockChange | null): void {
   if (ring && ring.until <= turn.now) timeOut(turn, ring, change);
   else if (ring && change?.rebooted) update(turn, ring, { until: turn.now + ring.timeoutMs });
 
-  for (const occurrence of inPhase(turn.state, 'snoozed', 'waiting', 'resting', 'checking')) {
+  for (const occurrence of onTimer(turn.state)) {
     if (occurrence.until <= turn.now) wake(turn, occurrence, wasOffAt(turn, occurrence.until, change));
   }
 }

@@ -1,6 +1,6 @@
 import type { Effect, Slot } from './effects';
 import { inspectionAt } from './evening';
-import { inPhase } from './occurrences';
+import { onTimer } from './occurrences';
 import type { Occurrence } from './state';
 import { SECOND, type Instant } from './time';
 import { remember, type Turn } from './turn';
@@ -32,7 +32,7 @@ function earliest(instants: (Instant | null | undefined)[]): Instant | null {
 
 function nextWake(turn: Turn, ring: Occurrence | undefined): Instant | null {
   if (ring && !turn.readings.mayRing) return turn.now;
-  const paused = inPhase(turn.state, 'snoozed', 'waiting', 'resting', 'checking')[0];
+  const paused = onTimer(turn.state)[0];
   return earliest([turn.state.upcoming[0]?.at, paused?.until]);
 }
 
